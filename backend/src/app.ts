@@ -1,0 +1,47 @@
+import compression from 'compression';
+import cors from 'cors';
+import express, { type Express } from 'express';
+import helmet from 'helmet';
+import { createAccountRoutes } from './account/accountRoutes.js';
+import { createAuthRoutes } from './auth/authRoutes.js';
+import { createAuthentication } from './auth/authentication.js';
+import { createSessionService } from './auth/sessionService.js';
+import type { Dependencies } from './dependencies.js';
+import { handleError, handleUnknownRoute } from './http/errorHandlers.js';
+import { createRequestLogger } from './http/logging.js';
+import { createPhotoRoutes } from './photos/photoRoutes.js';
+import { createSyncRoutes } from './sync/syncRoutes.js';
+
+const PREFLIGHT_MAX_AGE_SECONDS = 3600;
+
+export function createApp(dependencies: Dependencies): Express {
+  const sessionService = createSessionService(dependencies);
+  const requireAuthentication = createAuthentication(sessionService);
+
+  const app = express();
+  app.set('trust proxy', dependencies.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(dependencies.logger));
+  app.use(helmet());
+  app.use(
+    cors({ origin: dependencies.corsOrigins, exposedHeaders: ['Retry-After'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
+  );
+  app.use(compression());
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+
+  app.get('/health', async (_request, response) => {
+    await dependencies.repositories.checkHealth();
+    response.status(204).end();
+  });
+  app.use('/auth', createAuthRoutes(dependencies, sessionService));
+  app.use('/account', requireAuthentication, createAccountRoutes(dependencies));
+  app.use('/sync', requireAuthentication, createSyncRoutes(dependencies));
+  app.use('/photos', requireAuthentication, createPhotoRoutes(dependencies));
+
+  app.use(handleUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,88 @@
+import { createHash, createSecretKey, randomBytes } from 'node:crypto';
+import { jwtVerify, SignJWT } from 'jose';
+import type { Dependencies } from '../dependencies.js';
+import { HttpError } from '../http/httpError.js';
+import type { Tokens } from './authSchemas.js';
+import type { Session } from './sessionRepository.js';
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
+const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
+const JWT_ALGORITHM = 'HS256';
+
+export interface SessionService {
+  startSession(accountId: string): Promise<Tokens>;
+  refreshSession(refreshToken: string): Promise<Tokens>;
+  revokeSession(refreshToken: string): Promise<void>;
+  /** Returns the account id, or throws a 401 error. */
+  verifyAccessToken(accessToken: string): Promise<string>;
+}
+
+function generateRefreshToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+export function createSessionService({ repositories, jwtSecret, getCurrentTime }: Dependencies): SessionService {
+  const { sessions } = repositories;
+  const signingKey = createSecretKey(jwtSecret, 'utf8');
+
+  function getExpirationTime(lifetimeMs: number): Date {
+    return new Date(getCurrentTime().getTime() + lifetimeMs);
+  }
+
+  async function issueTokens(session: Session, refreshToken: string): Promise<Tokens> {
+    const accessToken = await new SignJWT({ sid: session.id })
+      .setProtectedHeader({ alg: JWT_ALGORITHM })
+      .setSubject(session.accountId)
+      .setExpirationTime(getExpirationTime(ACCESS_TOKEN_LIFETIME_MS))
+      .sign(signingKey);
+    return { accessToken, refreshToken, accountId: session.accountId };
+  }
+
+  async function decodeAccessToken(accessToken: string): Promise<Session> {
+    try {
+      const options = { algorithms: [JWT_ALGORITHM], currentDate: getCurrentTime() };
+      const { payload } = await jwtVerify<{ sid: string; sub: string }>(accessToken, signingKey, options);
+      return { id: payload.sid, accountId: payload.sub };
+    } catch (cause) {
+      throw new HttpError('unauthorized', 'accessToken: invalid or expired', { cause });
+    }
+  }
+
+  return {
+    async startSession(accountId) {
+      const refreshToken = generateRefreshToken();
+      const expiresAt = getExpirationTime(REFRESH_TOKEN_LIFETIME_MS);
+      const session = await sessions.createSession(accountId, hashToken(refreshToken), expiresAt);
+      return issueTokens(session, refreshToken);
+    },
+
+    async refreshSession(refreshToken) {
+      const successorToken = generateRefreshToken();
+      const session = await sessions.rotateRefreshToken({
+        tokenHash: hashToken(refreshToken),
+        successorTokenHash: hashToken(successorToken),
+        currentTime: getCurrentTime(),
+        expiresAt: getExpirationTime(REFRESH_TOKEN_LIFETIME_MS),
+      });
+      if (session) return issueTokens(session, successorToken);
+
+      // Reuse of a superseded token means that it was copied, so its whole family is revoked.
+      await sessions.deleteSession(hashToken(refreshToken));
+      throw new HttpError('unauthorized', 'refreshToken: invalid, expired or revoked');
+    },
+
+    async revokeSession(refreshToken) {
+      await sessions.deleteSession(hashToken(refreshToken));
+    },
+
+    async verifyAccessToken(accessToken) {
+      const session = await decodeAccessToken(accessToken);
+      if (!(await sessions.hasSession(session.id))) throw new HttpError('unauthorized', 'accessToken: revoked');
+      return session.accountId;
+    },
+  };
+}

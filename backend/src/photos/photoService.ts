@@ -1,0 +1,43 @@
+import type { Dependencies } from '../dependencies.js';
+import { HttpError } from '../http/httpError.js';
+import type { PhotoSize } from './photoSchemas.js';
+import { createThumbnail } from './thumbnail.js';
+
+function createNotFoundError(photoId: string): HttpError {
+  return new HttpError('not_found', `id: photo ${photoId} does not exist`);
+}
+
+/** Stores the photo and its thumbnail, and returns its `remotePath`. The photo's record must already exist. */
+export async function storePhoto(
+  { repositories, photoStorage }: Dependencies,
+  accountId: string,
+  photoId: string,
+  content: Buffer,
+): Promise<string> {
+  const thumbnail = await createThumbnail(content);
+  const remotePath = `/photos/${photoId}`;
+
+  await repositories.records.runWithAccountLock(accountId, async ({ findRecords, saveRecords }) => {
+    const [photo] = await findRecords([{ recordType: 'photo', id: photoId }]);
+    if (!photo || photo.deletedAt) throw createNotFoundError(photoId);
+
+    await photoStorage.writePhoto(accountId, photoId, 'full', content);
+    await photoStorage.writePhoto(accountId, photoId, 'thumbnail', thumbnail);
+    if (photo.remotePath !== remotePath) await saveRecords([{ ...photo, remotePath }]);
+  });
+  return remotePath;
+}
+
+export async function loadPhoto(
+  { repositories, photoStorage }: Dependencies,
+  accountId: string,
+  photoId: string,
+  size: PhotoSize,
+): Promise<Buffer> {
+  const [photo] = await repositories.records.findRecords(accountId, [{ recordType: 'photo', id: photoId }]);
+  if (!photo?.remotePath || photo.deletedAt) throw createNotFoundError(photoId);
+
+  const content = await photoStorage.readPhoto(accountId, photoId, size);
+  if (!content) throw createNotFoundError(photoId);
+  return content;
+}
