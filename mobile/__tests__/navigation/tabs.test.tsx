@@ -1,0 +1,10 @@
+import { screen } from '@testing-library/react-native';
+import { renderScreen } from '../support/renderScreen';
+import { createTestDatabase } from '../support/testDatabase';
+
+test.each(['Calendar', 'Clients', 'Library', 'Finance'])('the %s tab has the Settings button', async (tabName) => {
+  await renderScreen(await createTestDatabase(), tabName);
+
+  expect(await screen.findByRole('tab', { name: tabName })).toBeSelected();
+  expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});

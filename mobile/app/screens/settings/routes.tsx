@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+export type SettingsParamList = {
+  Settings: undefined;
+};
+
+export const settingsRoutes: ReactNode = <></>;

@@ -1,0 +1,48 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePhotoUri } from '../../hooks/usePhotoUri';
+import type { PhotoSize } from '../../lib/api/accountApi';
+import type { PhotoSource } from '../../lib/sync/resolvePhotoUri';
+import { spacing } from '../../lib/theme/tokens';
+import { createStyleHook } from '../../lib/theme/useTheme';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
+  photo: PhotoSource;
+  size: PhotoSize;
+  accessibilityLabel: string;
+}
+
+/** Fills its parent with a photo, which it downloads on demand. */
+export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): ReactNode {
+  const styles = useStyles();
+  const { data: uri, isPending, isError } = usePhotoUri(photo, size);
+
+  if (uri) {
+    // The file is already local; a disk cache would keep a copy outside the account's directory.
+    return <Image source={{ uri }} recyclingKey={photo.id} cachePolicy="memory" style={styles.image} {...imageProps} />;
+  }
+  return (
+    <View style={styles.placeholder}>
+      <Icon name={isPending ? 'image-outline' : 'cloud-offline-outline'} size={24} color="mutedText" />
+      {!isPending && (
+        <Text variant="small" color="secondaryText" isCentered>
+          {isError ? 'Not downloaded' : 'On another phone'}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  image: { flex: 1 },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xs,
+    backgroundColor: colors.inputBackground,
+  },
+}));

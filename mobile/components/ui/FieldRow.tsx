@@ -1,0 +1,17 @@
+import { Children, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../lib/theme/tokens';
+
+/** Places fields or buttons side by side in equal columns. */
+export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (child) => child && <View style={styles.column}>{child}</View>)}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+});

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { radii, sizes, spacing } from '../../lib/theme/tokens';
+import { createStyleHook } from '../../lib/theme/useTheme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface FloatingButtonProps {
+  /** The accessible name. */
+  label: string;
+  onPress(): void;
+}
+
+/** For tab screens, whose tab bar already covers the bottom inset. */
+export function FloatingButton({ label, onPress }: FloatingButtonProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <Icon name="add" size={30} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, shadows }) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.gutter,
+    bottom: spacing.gutter,
+    width: sizes.floatingButton,
+    height: sizes.floatingButton,
+    borderRadius: radii.card,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+    boxShadow: shadows.primary,
+  },
+}));

@@ -1,0 +1,104 @@
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import type { SheetController } from '../../hooks/useSheet';
+import { confirmDiscard } from '../../lib/stores/confirmationStore';
+import { ANIMATION_DURATION_MS, radii, spacing } from '../../lib/theme/tokens';
+import { createStyleHook } from '../../lib/theme/useTheme';
+import { PinnedFooter } from './PinnedFooter';
+import { SheetBackdrop } from './SheetBackdrop';
+import { IsInSheetContext } from './sheetContext';
+import { SheetHeader } from './SheetHeader';
+
+interface SheetProps {
+  controller: SheetController;
+  title: string;
+  /**
+   * `content`: as tall as its children, which it pads and scrolls.
+   * `full`: as tall as the screen; its children include a `SheetScrollView` or a `SheetList`.
+   */
+  size?: 'content' | 'full';
+  /** Makes closing ask first, and disables closing by a swipe. */
+  hasUnsavedChanges?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const FULL_SNAP_POINTS = ['100%'];
+const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+/** Its children render in a portal at the navigation root, outside the contexts of the screen that owns the sheet. */
+export function Sheet({
+  controller,
+  title,
+  size = 'content',
+  hasUnsavedChanges,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const { isClosing, closeSheet, onClosed } = controller;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  async function requestClose(): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) closeSheet();
+  }
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (isClosing) modalRef.current?.dismiss();
+    else modalRef.current?.present();
+  }, [isClosing]);
+
+  useBackHandler(requestClose);
+
+  const content = (
+    <View role="dialog" aria-modal aria-label={title} style={size === 'full' && styles.fill}>
+      <SheetHeader title={title} onClose={requestClose} />
+      <View style={size === 'full' ? styles.fill : styles.paddedBody}>{children}</View>
+      {footer ? <PinnedFooter>{footer}</PinnedFooter> : <View style={{ height: insets.bottom }} />}
+    </View>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The defaults would merge the whole sheet into one element for screen readers.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.md}
+      snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
+      enableDynamicSizing={size === 'content'}
+      enablePanDownToClose={!hasUnsavedChanges}
+      keyboardBehavior="interactive"
+      keyboardBlurBehavior="restore"
+      android_keyboardInputMode="adjustPan"
+      animationConfigs={ANIMATION_CONFIG}
+      handleComponent={null}
+      backgroundComponent={null}
+      backdropComponent={({ animatedIndex }) => <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />}
+      style={styles.sheet}
+      onDismiss={onClosed}
+    >
+      <IsInSheetContext value>
+        {size === 'full' ? (
+          content
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+        )}
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, backgroundColor: colors.surface },
+  fill: { flex: 1 },
+  paddedBody: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+}));

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useToasts } from '../../lib/stores/toastStore';
+import { spacing } from '../../lib/theme/tokens';
+import { PINNED_FOOTER_HEIGHT } from './PinnedFooter';
+import { ToastView } from './ToastView';
+
+/** Renders the toasts above the tab bar, a pinned footer and the keyboard. */
+export function ToastHost(): ReactNode {
+  const toasts = useToasts((state) => state.toasts);
+  const insets = useSafeAreaInsets();
+  if (toasts.length === 0) return null;
+
+  const bottom = insets.bottom + PINNED_FOOTER_HEIGHT + spacing.sm;
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.host, { bottom }]}>
+      {toasts.map((toast) => (
+        <ToastView key={toast.id} toast={toast} />
+      ))}
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, gap: spacing.sm },
+});

@@ -1,0 +1,41 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactNode, Ref } from 'react';
+import { RefreshControl, StyleSheet } from 'react-native';
+import { FLOATING_BUTTON_CLEARANCE, spacing } from '../../lib/theme/tokens';
+import { useTheme } from '../../lib/theme/useTheme';
+
+export interface VirtualListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
+}
+
+/** Anchoring would keep the old first row on screen after a search or a sort, and hide the rows above it. */
+const SCROLL_ANCHORING = { disabled: true };
+
+/** A screen's virtualized list, with the gutter, themed pull-to-refresh and clearance for the floating button. */
+export function VirtualList<Item>({ refreshing, onRefresh, ...props }: VirtualListProps<Item>): ReactNode {
+  const { colors } = useTheme();
+  const refreshControl = onRefresh ? (
+    <RefreshControl
+      refreshing={Boolean(refreshing)}
+      onRefresh={onRefresh}
+      tintColor={colors.link}
+      colors={[colors.link]}
+      progressBackgroundColor={colors.surface}
+    />
+  ) : undefined;
+
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
+      refreshControl={refreshControl}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

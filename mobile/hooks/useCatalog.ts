@@ -1,0 +1,13 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { Catalog } from '../lib/domain/catalog';
+import { getProcedureCatalog, getProductCatalog } from '../lib/repositories/catalog';
+import type { Procedure, Product } from '../types/records';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useProcedureCatalog(): UseQueryResult<Catalog<Procedure>> {
+  return useDatabaseQuery({ queryKey: ['procedureCatalog'], tables: ['procedures'], runQuery: getProcedureCatalog });
+}
+
+export function useProductCatalog(): UseQueryResult<Catalog<Product>> {
+  return useDatabaseQuery({ queryKey: ['productCatalog'], tables: ['products'], runQuery: getProductCatalog });
+}

@@ -1,0 +1,19 @@
+import type { ComponentType } from 'react';
+import type { DatabaseFiles } from './databaseFiles';
+import type { DateTimeInputProps } from './dateTimeInput';
+import type { DeviceAuthentication } from './deviceAuthentication';
+import type { Links } from './links';
+import type { PhotoFiles } from './photoFiles';
+import type { Sharing } from './sharing';
+import type { TokenStorage } from './tokenStorage';
+
+/** The device capabilities that an entry point passes to `App`. */
+export interface Adapters {
+  databaseFiles: DatabaseFiles;
+  tokenStorage: TokenStorage;
+  openPhotoFiles(accountId: string): PhotoFiles;
+  DateTimeInput: ComponentType<DateTimeInputProps>;
+  links: Links;
+  sharing: Sharing;
+  deviceAuthentication: DeviceAuthentication;
+}

@@ -1,0 +1,5 @@
+export interface Links {
+  /** Rejects when no installed app handles `url`. */
+  openUrl(url: string): Promise<void>;
+  openSystemSettings(): Promise<void>;
+}

@@ -1,0 +1,59 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import type { PhotoFiles } from '../photoFiles';
+
+function findFileUri(directory: Directory, fileName: string): string | null {
+  const file = new File(directory, fileName);
+  return file.exists ? file.uri : null;
+}
+
+export function openNativePhotoFiles(accountId: string): PhotoFiles {
+  const originalDirectory = new Directory(Paths.document, 'photos', accountId);
+  const cacheDirectory = new Directory(Paths.cache, 'photos', accountId);
+
+  return {
+    async importOriginal(sourceUri, fileName) {
+      originalDirectory.create({ intermediates: true, idempotent: true });
+      await new File(sourceUri).move(new File(originalDirectory, fileName));
+    },
+
+    findOriginalUri: async (fileName) => findFileUri(originalDirectory, fileName),
+
+    uploadOriginal(fileName, { url, headers, signal }) {
+      return new File(originalDirectory, fileName).upload(url, {
+        httpMethod: 'PUT',
+        uploadType: UploadType.MULTIPART,
+        fieldName: 'file',
+        mimeType: 'image/jpeg',
+        // A background session would retry indefinitely while offline.
+        sessionType: 'foreground',
+        headers,
+        signal,
+      });
+    },
+
+    async deleteOriginal(fileName) {
+      const file = new File(originalDirectory, fileName);
+      if (file.exists) file.delete();
+    },
+
+    findCachedUri: async (fileName) => findFileUri(cacheDirectory, fileName),
+
+    async writeCachedFile(fileName, content) {
+      cacheDirectory.create({ intermediates: true, idempotent: true });
+      // An interrupted write must not leave a partial file under the final name.
+      const temporaryFile = new File(cacheDirectory, `${fileName}.tmp`);
+      temporaryFile.write(content);
+      const file = new File(cacheDirectory, fileName);
+      await temporaryFile.move(file, { overwrite: true });
+      return file.uri;
+    },
+
+    readFile: (uri) => new File(uri).bytes(),
+
+    async deleteAllFiles() {
+      for (const directory of [originalDirectory, cacheDirectory]) {
+        if (directory.exists) directory.delete();
+      }
+    },
+  };
+}

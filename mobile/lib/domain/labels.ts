@@ -1,0 +1,33 @@
+import type { PaymentMethod, PhotoKind, ProductUnit } from '../../types/records';
+
+export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+  cash: 'Cash',
+  card: 'Card',
+  transfer: 'Transfer',
+};
+
+export const PHOTO_KIND_LABELS: Record<PhotoKind, string> = { before: 'Before', after: 'After', other: 'Other' };
+
+const PLURAL_UNIT_LABELS: Record<ProductUnit, string> = {
+  ml: 'ml',
+  g: 'g',
+  unit: 'units',
+  ampoule: 'ampoules',
+  syringe: 'syringes',
+};
+
+export function formatUnit(unit: ProductUnit, quantity: number): string {
+  return quantity === 1 ? unit : PLURAL_UNIT_LABELS[unit];
+}
+
+const countFormat = new Intl.NumberFormat();
+
+/** Formats "1 visit" or "2,000 visits". */
+export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
+  return `${countFormat.format(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+/** Joins the non-empty parts of a caption with a middle dot. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,47 @@
+import { format, type Day } from 'date-fns';
+import { parseTimeOfDay } from './dates';
+import {
+  createMoneyFormatters,
+  formatAmountInput,
+  formatDecimalInput,
+  type DecimalSeparator,
+  type MoneyFormatters,
+} from './money';
+
+export interface DeviceLocale {
+  languageTag: string;
+  regionCode: string | null;
+  decimalSeparator: DecimalSeparator;
+  uses24HourClock: boolean;
+  /** 0 is Sunday. */
+  weekStartsOn: Day;
+}
+
+export interface Formatters extends MoneyFormatters {
+  /** "14:30" or "2:30 PM" */
+  formatTime(date: Date): string;
+  /** "14:30 – 15:45" */
+  formatTimeRange(start: Date, end: Date): string;
+  /** Like `formatTime`, for an "HH:mm" value. */
+  formatTimeOfDay(timeOfDay: string): string;
+  /** A quantity without grouping, for display and as the initial text of an input. */
+  formatDecimal(value: number | null): string;
+  /** The initial text of an amount input. */
+  formatAmountInput(amount: number | null): string;
+}
+
+export function getDecimalSeparator(locale: { decimalSeparator: string | null }): DecimalSeparator {
+  return locale.decimalSeparator === ',' ? ',' : '.';
+}
+
+export function createFormatters(locale: DeviceLocale, currency: string): Formatters {
+  const formatTime = (date: Date): string => format(date, locale.uses24HourClock ? 'HH:mm' : 'h:mm a');
+  return {
+    ...createMoneyFormatters(locale.languageTag, currency),
+    formatTime,
+    formatTimeRange: (start, end) => `${formatTime(start)} – ${formatTime(end)}`,
+    formatTimeOfDay: (timeOfDay) => formatTime(parseTimeOfDay(timeOfDay)),
+    formatDecimal: (value) => formatDecimalInput(value, locale.decimalSeparator),
+    formatAmountInput: (amount) => formatAmountInput(amount, locale.decimalSeparator),
+  };
+}

@@ -1,0 +1,16 @@
+/** Groups in first-occurrence order. Hermes has no `Map.groupBy`. */
+export function groupItems<Item, Key>(items: Item[], getKey: (item: Item) => Key): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Removes `item` if `items` includes it, and appends it otherwise. */
+export function toggleItem<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((otherItem) => otherItem !== item) : [...items, item];
+}
