@@ -1,0 +1,32 @@
+import type { Adapters } from '@dermafolio/mobile/lib/adapters/adapters';
+import { nativeDatabaseFiles } from '@dermafolio/mobile/lib/adapters/native/nativeDatabaseFiles';
+import { TextInput } from 'react-native';
+import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { openBrowserPhotoFiles } from './browserPhotoFiles';
+import { browserSharing } from './browserSharing';
+
+export function createBrowserAdapters(): Adapters {
+  // BottomSheetTextInput calls this on blur; react-native-web has it under another name.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+
+  return {
+    databaseFiles: nativeDatabaseFiles,
+    tokenStorage: {
+      getValue: async (key) => localStorage.getItem(key),
+      setValue: async (key, value) => localStorage.setItem(key, value),
+      deleteValue: async (key) => localStorage.removeItem(key),
+    },
+    openPhotoFiles: openBrowserPhotoFiles,
+    DateTimeInput: BrowserDateTimeInput,
+    links: {
+      openUrl: async (url) => void window.open(url),
+      openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    },
+    sharing: browserSharing,
+    deviceAuthentication: {
+      isAvailable: async () => true,
+      authenticateUser: async (promptMessage) => window.confirm(promptMessage),
+      setAppSwitcherProtection: async () => undefined,
+    },
+  };
+}

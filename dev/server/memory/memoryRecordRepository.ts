@@ -1,0 +1,69 @@
+import {
+  AccountDeletedError,
+  type RecordChange,
+  type RecordRepository,
+} from '../../../backend/src/sync/recordRepository';
+import { formatRecordKey, type RecordKey, type StoredRecord } from '../../../backend/src/sync/storedRecord';
+
+/** Keyed by `formatRecordKey`, in ascending cursor order. */
+export type AccountRecords = Map<string, RecordChange>;
+
+/** Pads the fraction to microseconds, so that cursors compare as strings. */
+function normalizeCursor(cursor: string): string {
+  const [wholeSeconds, fraction = ''] = cursor.slice(0, -1).split('.');
+  return `${wholeSeconds}.${fraction.padEnd(6, '0')}Z`;
+}
+
+export function createMemoryRecordRepository(recordsByAccountId: Map<string, AccountRecords>): RecordRepository {
+  let lastMicrosecond = 0;
+  let lockQueue: Promise<unknown> = Promise.resolve();
+
+  function createCursor(): string {
+    lastMicrosecond = Math.max(lastMicrosecond, Date.now() * 1000) + 1;
+    const microsecondDigits = String(lastMicrosecond % 1000).padStart(3, '0');
+    return new Date(Math.floor(lastMicrosecond / 1000)).toISOString().replace('Z', `${microsecondDigits}Z`);
+  }
+
+  async function findRecords(ownerId: string, keys: RecordKey[]): Promise<StoredRecord[]> {
+    return keys.flatMap((key) => recordsByAccountId.get(ownerId)?.get(formatRecordKey(key))?.record ?? []);
+  }
+
+  async function saveRecords(accountRecords: AccountRecords, records: StoredRecord[]): Promise<void> {
+    for (const record of records) {
+      accountRecords.delete(formatRecordKey(record));
+      accountRecords.set(formatRecordKey(record), { record, cursor: createCursor() });
+    }
+  }
+
+  return {
+    // One lock serves all accounts.
+    runWithAccountLock(ownerId, callback) {
+      const result = lockQueue.then(() => {
+        const accountRecords = recordsByAccountId.get(ownerId);
+        if (!accountRecords) throw new AccountDeletedError();
+        return callback({
+          findRecords: (keys) => findRecords(ownerId, keys),
+          saveRecords: (records) => saveRecords(accountRecords, records),
+        });
+      });
+      lockQueue = result.catch(() => undefined);
+      return result;
+    },
+
+    findRecords,
+
+    async listChanges(ownerId, afterCursor, limit) {
+      const normalizedCursor = normalizeCursor(afterCursor);
+      const changes = [...(recordsByAccountId.get(ownerId)?.values() ?? [])];
+      return changes.filter((change) => change.cursor > normalizedCursor).slice(0, limit);
+    },
+
+    async listPurgeablePhotos(deletedBefore) {
+      return [...recordsByAccountId].flatMap(([ownerId, accountRecords]) =>
+        [...accountRecords.values()]
+          .filter(({ record }) => record.remotePath && record.deletedAt && record.deletedAt < deletedBefore)
+          .map(({ record }) => ({ ownerId, id: record.id })),
+      );
+    },
+  };
+}
