@@ -1,4 +1,7 @@
+import type { Procedure, Product } from '../../types/records';
 import { sortByName } from './collation';
+import { joinDetails } from './labels';
+import type { SearchFields } from './search';
 
 export interface CatalogItem {
   id: string;
@@ -29,4 +32,25 @@ export function formatItemName(item: Pick<CatalogItem, 'name' | 'deletedAt'> | u
 
 export function formatItemNames(catalog: Catalog<CatalogItem>, ids: string[]): string {
   return ids.map((id) => formatItemName(catalog.itemsById[id])).join(', ');
+}
+
+/** The non-deleted items, after the deleted ones among `referencedIds`, which are named "(deleted) name". */
+export function listSelectableItems<Item extends CatalogItem>(catalog: Catalog<Item>, referencedIds: string[]): Item[] {
+  const deletedItems = referencedIds
+    .flatMap((id) => catalog.itemsById[id] ?? [])
+    .filter((item) => item.deletedAt !== null)
+    .map((item) => ({ ...item, name: formatItemName(item) }));
+  return [...deletedItems, ...catalog.items];
+}
+
+export function describeProduct({ manufacturer, category }: Product): string {
+  return joinDetails(manufacturer, category);
+}
+
+export function getProcedureSearchFields({ name }: Procedure): SearchFields {
+  return { text: name };
+}
+
+export function getProductSearchFields({ name, manufacturer, category, ingredients }: Product): SearchFields {
+  return { text: [name, manufacturer, category, ingredients].join(' ') };
 }

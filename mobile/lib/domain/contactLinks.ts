@@ -1,25 +1,18 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
-
-function extractDialableNumber(phone: string): string {
-  // "(0)" marks a trunk prefix that is not dialled after the country code.
-  return phone.replace(/^(\s*\+[\d\s]+)\(0\)/, '$1').replace(/[^\d+]/g, '');
-}
+import { getInternationalDigits, normalizePhone } from './phoneNumbers';
 
 export function buildCallUrl(phone: string): string {
-  return `tel:${extractDialableNumber(phone)}`;
+  return `tel:${normalizePhone(phone)}`;
 }
 
 /** iOS separates the body with "&", and Android with "?". */
 export function buildSmsUrl(phone: string, message: string, platform: string): string {
-  const baseUrl = `sms:${extractDialableNumber(phone)}`;
+  const baseUrl = `sms:${normalizePhone(phone)}`;
   if (message === '') return baseUrl;
   return `${baseUrl}${platform === 'ios' ? '&' : '?'}body=${encodeURIComponent(message)}`;
 }
 
 /** WhatsApp requires a country code; a national number gets the one of `regionCode`. */
 export function buildWhatsAppUrl(phone: string, message: string, regionCode: string | null): string {
-  const defaultCountry = regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
-  const internationalNumber = parsePhoneNumberFromString(phone, defaultCountry)?.number ?? phone;
-  const baseUrl = `https://wa.me/${internationalNumber.replace(/\D/g, '').replace(/^00/, '')}`;
+  const baseUrl = `https://wa.me/${getInternationalDigits(phone, regionCode)}`;
   return message === '' ? baseUrl : `${baseUrl}?text=${encodeURIComponent(message)}`;
 }

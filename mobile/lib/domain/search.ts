@@ -1,4 +1,5 @@
 import Fuse from 'fuse.js';
+import { createPhoneMatcher, normalizePhone } from './phoneNumbers';
 
 export interface SearchFields {
   text: string;
@@ -13,7 +14,8 @@ interface SearchEntry<Item> {
 
 const MIN_FUZZY_QUERY_LENGTH = 3;
 const MAX_FUZZY_RESULT_COUNT = 20;
-const PHONE_QUERY_PATTERN = /^[\d\s()+./-]+$/;
+/** A digit and no letters. A pasted number can contain any dash, and invisible direction marks. */
+const PHONE_QUERY_PATTERN = /^[^\p{L}\d]*\d\P{L}*$/u;
 
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
@@ -36,29 +38,22 @@ export function normalizeText(text: string): string {
     .replace(/[ßæœøłđıς]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter);
 }
 
-function extractDigits(text: string): string {
-  return text.replace(/\D/g, '');
-}
-
-/** Leading zeros are a trunk or international prefix, which a number stored as +49 172… lacks. */
-function getPhoneQueryDigits(query: string): string {
-  if (!PHONE_QUERY_PATTERN.test(query)) return '';
-  const digits = extractDigits(query);
-  return digits.replace(/^0+/, '') || digits;
-}
-
 /**
  * Returns a function that filters `items` in their order, ignoring case, accents, word order and phone formatting.
  * Fuzzy matching, which is about 100 times slower, runs only when nothing matches exactly. Keys are computed once,
- * on the first non-empty query.
+ * on the first non-empty query. `regionCode` determines the trunk prefix of a national number in the query.
  */
-export function createSearch<Item>(items: Item[], getFields: (item: Item) => SearchFields): (query: string) => Item[] {
+export function createSearch<Item>(
+  items: Item[],
+  getFields: (item: Item) => SearchFields,
+  regionCode: string | null = null,
+): (query: string) => Item[] {
   let entries: SearchEntry<Item>[] | undefined;
   let fuzzyIndex: Fuse<SearchEntry<Item>> | undefined;
 
   function buildEntry(item: Item): SearchEntry<Item> {
     const { text, phone } = getFields(item);
-    return { item, textKey: normalizeText(text), phoneKey: extractDigits(phone ?? '') };
+    return { item, textKey: normalizeText(text), phoneKey: normalizePhone(phone ?? '') };
   }
 
   return function searchItems(query) {
@@ -67,15 +62,15 @@ export function createSearch<Item>(items: Item[], getFields: (item: Item) => Sea
     entries ??= items.map(buildEntry);
 
     const words = textQuery.split(/\s+/);
-    const phoneDigits = getPhoneQueryDigits(textQuery);
+    const matchesPhone = PHONE_QUERY_PATTERN.test(textQuery) ? createPhoneMatcher(textQuery, regionCode) : null;
     const matches = entries.filter(
-      ({ textKey, phoneKey }) =>
-        words.every((word) => textKey.includes(word)) || (phoneDigits !== '' && phoneKey.includes(phoneDigits)),
+      ({ textKey, phoneKey }) => words.every((word) => textKey.includes(word)) || matchesPhone?.(phoneKey),
     );
-    const isFuzzyEligible = phoneDigits === '' && textQuery.length >= MIN_FUZZY_QUERY_LENGTH;
+    const isFuzzyEligible = !matchesPhone && textQuery.length >= MIN_FUZZY_QUERY_LENGTH;
     if (matches.length > 0 || !isFuzzyEligible) return matches.map((entry) => entry.item);
 
     fuzzyIndex ??= new Fuse(entries, { keys: ['textKey'], threshold: 0.3, ignoreLocation: true });
-    return fuzzyIndex.search(textQuery, { limit: MAX_FUZZY_RESULT_COUNT }).map((result) => result.item.item);
+    const everyWordExpression = { $and: words.map((word) => ({ textKey: word })) };
+    return fuzzyIndex.search(everyWordExpression, { limit: MAX_FUZZY_RESULT_COUNT }).map((result) => result.item.item);
   };
 }
