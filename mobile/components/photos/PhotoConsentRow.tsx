@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useDatabaseAction } from '../../hooks/useDatabaseAction';
+import { formatFullDate } from '../../lib/domain/dates';
+import { setPhotoConsent } from '../../lib/repositories/photos';
+import { requestConfirmation } from '../../lib/stores/confirmationStore';
+import type { Client } from '../../types/records';
+import { Row } from '../ui/Row';
+import { TextButton } from '../ui/TextButton';
+
+export function PhotoConsentRow({ client }: { client: Client }): ReactNode {
+  const saveConsent = useDatabaseAction(setPhotoConsent);
+  const [withdrawConsent] = useAsyncHandler(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: 'Withdraw consent?',
+      message: 'You’ll be asked again before the next share. Images you already shared stay where you sent them.',
+      confirmLabel: 'Withdraw',
+      isDestructive: true,
+    });
+    if (isConfirmed) await saveConsent(client.id, false);
+  });
+
+  if (client.photoConsentAt === null) {
+    return <Row icon="shield-outline" title="Photo sharing" subtitle="No consent recorded" />;
+  }
+  return (
+    <Row
+      icon="shield-checkmark-outline"
+      title="Photo sharing"
+      subtitle={`Agreed on ${formatFullDate(new Date(client.photoConsentAt))}`}
+      trailing={
+        <TextButton label="Withdraw" accessibilityLabel="Withdraw consent" color="danger" onPress={withdrawConsent} />
+      }
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../contexts/SettingsContext';
+import { formatItemName } from '../../lib/domain/catalog';
+import { formatUnit } from '../../lib/domain/labels';
+import type { DraftUsage } from '../../lib/domain/reportDraft';
+import type { Product } from '../../types/records';
+import { Row, type RowProps } from '../ui/Row';
+import { Text } from '../ui/Text';
+
+interface UsageRowProps extends Pick<RowProps, 'titleAccessory' | 'onPress'> {
+  usage: DraftUsage;
+  product: Product | undefined;
+}
+
+export function UsageRow({ usage, product, ...rowProps }: UsageRowProps): ReactNode {
+  const { formatDecimal } = useFormatters();
+  const { quantity, batch } = usage;
+  const unit = usage.unit ?? product?.unit ?? 'unit';
+  return (
+    <Row
+      {...rowProps}
+      title={formatItemName(product)}
+      subtitle={batch ? `Batch ${batch}` : undefined}
+      trailing={
+        quantity === null ? (
+          <Text variant="captionBold" color="link">
+            Add quantity
+          </Text>
+        ) : (
+          <Text variant="bodyBold" isTabular>{`${formatDecimal(quantity)} ${formatUnit(unit, quantity)}`}</Text>
+        )
+      }
+    />
+  );
+}
