@@ -1,0 +1,23 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { listRankedProcedureIds, listRecentClients, type RecentClient } from '../lib/repositories/bookingSuggestions';
+import { useCurrentTime } from './useCurrentTime';
+import { useDatabaseQuery } from './useDatabaseQuery';
+
+export function useRecentClients(): UseQueryResult<RecentClient[]> {
+  const currentTime = useCurrentTime();
+  return useDatabaseQuery({
+    queryKey: ['recentClients', currentTime],
+    tables: ['clients', 'appointments', 'visitReports'],
+    runQuery: (database) => listRecentClients(database, currentTime),
+    keepsPreviousData: true,
+  });
+}
+
+export function useRankedProcedureIds(clientId: string): UseQueryResult<string[]> {
+  return useDatabaseQuery({
+    queryKey: ['rankedProcedureIds', clientId],
+    tables: ['appointments', 'visitReports'],
+    runQuery: (database) => listRankedProcedureIds(database, clientId),
+    keepsPreviousData: true,
+  });
+}

@@ -1,0 +1,63 @@
+// Positions within a day are wall-clock minutes since midnight, so a clock change shifts neither slots nor blocks.
+import { addDays, max, set } from 'date-fns';
+import type { PracticeSettings } from '../../types/records';
+import { findConflicts } from './conflicts';
+import { getAppointmentInterval } from './intervals';
+import type { Schedule } from './schedule';
+import { getWorkingInterval } from './workingHours';
+
+export const FREE_TIME_SEARCH_DAY_COUNT = 56;
+
+export function getMinuteOfDay(date: Date): number {
+  return date.getHours() * 60 + date.getMinutes();
+}
+
+export function setMinuteOfDay(day: Date, minuteOfDay: number): Date {
+  return set(day, { hours: Math.floor(minuteOfDay / 60), minutes: minuteOfDay % 60, seconds: 0, milliseconds: 0 });
+}
+
+/** Slots are aligned to the start of the working day, so that its first slot starts on time. */
+export function getFirstSlotMinute(settings: PracticeSettings, day: Date): number {
+  const workingInterval = getWorkingInterval(settings, day);
+  return workingInterval ? getMinuteOfDay(workingInterval.start) % settings.slotMinutes : 0;
+}
+
+function roundUpToSlot(date: Date, settings: PracticeSettings): Date {
+  const firstSlotMinute = getFirstSlotMinute(settings, date);
+  const slotIndex = Math.ceil((getMinuteOfDay(date) - firstSlotMinute) / settings.slotMinutes);
+  return setMinuteOfDay(date, firstSlotMinute + slotIndex * settings.slotMinutes);
+}
+
+interface FreeTimeSearch {
+  earliestStart: Date;
+  durationMin: number;
+  schedule: Schedule;
+  settings: PracticeSettings;
+}
+
+function findFreeStartOnDay(
+  day: Date,
+  { earliestStart, durationMin, schedule, settings }: FreeTimeSearch,
+): Date | null {
+  const workingInterval = getWorkingInterval(settings, day);
+  if (!workingInterval) return null;
+
+  let start = roundUpToSlot(max([workingInterval.start, earliestStart]), settings);
+  while (start < workingInterval.end) {
+    const conflicts = findConflicts(getAppointmentInterval({ start, durationMin }), schedule, settings);
+    if (conflicts.length === 0) return start;
+    const conflictEnd = max(conflicts.map(({ interval }) => interval.end));
+    // Rounding drops seconds and resolves a repeated hour to its first occurrence; neither may move the search back.
+    start = max([conflictEnd, roundUpToSlot(conflictEnd, settings)]);
+  }
+  return null;
+}
+
+/** The first slot that fits without a conflict, or the first slot from `earliestStart` when none does. */
+export function findNextFreeStart(search: FreeTimeSearch): Date {
+  for (let dayOffset = 0; dayOffset < FREE_TIME_SEARCH_DAY_COUNT; dayOffset += 1) {
+    const start = findFreeStartOnDay(addDays(search.earliestStart, dayOffset), search);
+    if (start) return start;
+  }
+  return roundUpToSlot(search.earliestStart, search.settings);
+}

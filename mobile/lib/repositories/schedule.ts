@@ -1,0 +1,79 @@
+import { subMinutes } from 'date-fns';
+import type { PracticeSettings, TimeOff } from '../../types/records';
+import type { Database } from '../database/database';
+import { listOccurrenceStarts, type BookingTime } from '../domain/booking';
+import { findConflicts, type Conflict } from '../domain/conflicts';
+import { getAppointmentInterval, type TimeInterval } from '../domain/intervals';
+import { MAX_APPOINTMENT_DURATION_MIN } from '../domain/limits';
+import type { AppointmentSummary, Schedule } from '../domain/schedule';
+
+const SELECT_APPOINTMENT_SUMMARIES = `
+  SELECT
+    appointment.id,
+    appointment.clientId,
+    appointment.procedureIds,
+    appointment.start,
+    appointment.durationMin,
+    appointment.price,
+    appointment.status,
+    appointment.remindedAt,
+    coalesce(client.name, 'Not downloaded yet') AS clientName,
+    client.phone AS clientPhone,
+    client.allergies != '' OR client.contraindications != '' AS hasHealthWarning
+  FROM appointments AS appointment
+  LEFT JOIN clients AS client ON client.id = appointment.clientId`;
+
+const APPOINTMENT_END_SECONDS = 'unixepoch(appointment.start) + 60 * appointment.durationMin';
+
+function listAppointments(database: Database, { start, end }: TimeInterval): Promise<AppointmentSummary[]> {
+  // The lower bound lets the index on `start` find the appointments that began before the interval.
+  const earliestStart = subMinutes(start, MAX_APPOINTMENT_DURATION_MIN);
+  return database.getAll(
+    `${SELECT_APPOINTMENT_SUMMARIES}
+     WHERE appointment.start > ?
+       AND appointment.start < ?
+       AND ${APPOINTMENT_END_SECONDS} > unixepoch(?)
+       AND appointment.deletedAt IS NULL
+     ORDER BY appointment.start, appointment.createdAt`,
+    [earliestStart.toISOString(), end.toISOString(), start.toISOString()],
+  );
+}
+
+function listTimeOff(database: Database, { start, end }: TimeInterval): Promise<TimeOff[]> {
+  // Sync merges the two bounds independently, so a row can end before it starts.
+  return database.getAll(
+    `SELECT *
+     FROM timeOff
+     WHERE "end" > ?
+       AND start < ?
+       AND start < "end"
+       AND deletedAt IS NULL
+     ORDER BY start`,
+    [start.toISOString(), end.toISOString()],
+  );
+}
+
+export async function getSchedule(database: Database, interval: TimeInterval): Promise<Schedule> {
+  return { appointments: await listAppointments(database, interval), timeOff: await listTimeOff(database, interval) };
+}
+
+export interface Occurrence {
+  start: Date;
+  conflicts: Conflict[];
+}
+
+/** Each occurrence of a booking with its conflicts. `excludedId` is the appointment that is being edited. */
+export async function checkBooking(
+  database: Database,
+  { start, durationMin, recurrence }: BookingTime,
+  settings: PracticeSettings,
+  excludedId?: string,
+): Promise<Occurrence[]> {
+  const occurrences: Occurrence[] = [];
+  for (const occurrenceStart of listOccurrenceStarts(start, recurrence)) {
+    const interval = getAppointmentInterval({ start: occurrenceStart, durationMin });
+    const schedule = await getSchedule(database, interval);
+    occurrences.push({ start: occurrenceStart, conflicts: findConflicts(interval, schedule, settings, excludedId) });
+  }
+  return occurrences;
+}
