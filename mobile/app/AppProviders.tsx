@@ -9,6 +9,7 @@ import { AdaptersContext } from '../contexts/AdaptersContext';
 import { DeviceLocaleProvider } from '../contexts/DeviceLocaleContext';
 import { ThemeProvider } from '../contexts/ThemeProvider';
 import type { Adapters } from '../lib/adapters/adapters';
+import { AppLockGate } from './AppLockGate';
 
 /** The providers and overlays that do not depend on an account. */
 export function AppProviders({ adapters, children }: { adapters: Adapters; children: ReactNode }): ReactNode {
@@ -19,9 +20,11 @@ export function AppProviders({ adapters, children }: { adapters: Adapters; child
           <AdaptersContext value={adapters}>
             <DeviceLocaleProvider>
               <ThemeProvider>
-                <ErrorBoundary>{children}</ErrorBoundary>
-                <ToastHost />
-                <ConfirmationHost />
+                <AppLockGate>
+                  <ErrorBoundary>{children}</ErrorBoundary>
+                  <ToastHost />
+                  <ConfirmationHost />
+                </AppLockGate>
               </ThemeProvider>
             </DeviceLocaleProvider>
           </AdaptersContext>

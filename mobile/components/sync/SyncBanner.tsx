@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSyncStatus } from '../../hooks/useSync';
-import { formatCount } from '../../lib/domain/labels';
-import type { SyncFailure, SyncProgress } from '../../lib/sync/syncStatus';
+import { describeProgress } from '../../lib/sync/backupSummary';
+import type { SyncFailure } from '../../lib/sync/syncStatus';
 import { spacing } from '../../lib/theme/tokens';
 import { Banner, type BannerMessage } from '../ui/Banner';
 
@@ -11,12 +11,6 @@ const FAILURE_MESSAGES: Record<SyncFailure, BannerMessage> = {
   server: { title: 'Backup is delayed.', text: 'Changes are saved on this phone.' },
   storage: { title: 'Backup is paused.', text: 'Check that this phone has free space.' },
 };
-
-function describeProgress({ completedCount, totalCount }: SyncProgress): BannerMessage {
-  if (totalCount === null)
-    return { title: 'Downloading your practice.', text: `${formatCount(completedCount, 'item')} so far.` };
-  return { title: 'Backing up.', text: `${Math.floor((100 * completedCount) / totalCount)}% done.` };
-}
 
 /** Shown only while sync is failing or a long transfer is running. */
 export function SyncBanner(): ReactNode {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAppLocked } from '../../lib/stores/appLockStore';
 import { radii, spacing } from '../../lib/theme/tokens';
 import { createStyleHook } from '../../lib/theme/useTheme';
 import { IsInSheetContext } from './sheetContext';
@@ -20,6 +21,9 @@ interface DialogProps {
 export function Dialog({ title, message, onDismiss, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal is a separate window, which the lock screen cannot cover.
+  if (useIsAppLocked()) return null;
+
   return (
     <Modal
       aria-label={title}

@@ -12,6 +12,9 @@ import {
 
 export const REPORT_INCOME_CATEGORY = 'Services';
 
+/** SQL over visitReports. Without `incomeDate` the UTC date applies, because every device must derive one value. */
+export const INCOME_DATE_EXPRESSION = 'coalesce(incomeDate, substr(date, 1, 10))';
+
 interface ReconcileScope {
   reportCondition: string;
   appointmentCondition: string;
@@ -57,7 +60,6 @@ async function reconcileAppointmentStatuses(database: Database, scope: Reconcile
 }
 
 function listIncomeMismatches(database: Database, scope: ReconcileScope): Promise<ExpectedIncome[]> {
-  // Without incomeDate the UTC date applies, because every device must derive the same value.
   return database.getAll(
     `WITH expected AS (
        SELECT
@@ -65,7 +67,7 @@ function listIncomeMismatches(database: Database, scope: ReconcileScope): Promis
          createdAt AS reportCreatedAt,
          amountPaid > 0 AND (deletedAt IS NULL OR isIncomeRetained) AS hasIncome,
          amountPaid AS amount,
-         coalesce(incomeDate, substr(date, 1, 10)) AS date,
+         ${INCOME_DATE_EXPRESSION} AS date,
          paymentMethod AS method,
          iif(deletedAt IS NULL, id, NULL) AS reportId
        FROM visitReports AS report

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePullToRefresh } from '../../hooks/useSync';
+import { formatWeekdayDate, parseCalendarDate } from '../../lib/domain/dates';
+import type { TransactionListItem } from '../../lib/domain/finance';
+import { spacing } from '../../lib/theme/tokens';
+import { CardSegment } from '../ui/CardSegment';
+import { Text } from '../ui/Text';
+import { VirtualList } from '../ui/VirtualList';
+import { TransactionRow } from './TransactionRow';
+
+interface TransactionListProps {
+  /** Sorted by date. */
+  transactions: TransactionListItem[];
+  header: ReactElement;
+  emptyState: ReactElement;
+  onPressTransaction(transaction: TransactionListItem): void;
+  onEndReached(): void;
+}
+
+/** Each day's transactions form one card below that day's heading. */
+export function TransactionList({
+  transactions,
+  header,
+  emptyState,
+  onPressTransaction,
+  onEndReached,
+}: TransactionListProps): ReactNode {
+  const pullToRefresh = usePullToRefresh();
+
+  function renderItem({ item, index }: { item: TransactionListItem; index: number }): ReactElement {
+    const isFirstOfDay = transactions[index - 1]?.date !== item.date;
+    return (
+      <>
+        {isFirstOfDay && (
+          <Text role="heading" variant="captionBold" color="secondaryText" style={styles.dayHeading}>
+            {formatWeekdayDate(parseCalendarDate(item.date))}
+          </Text>
+        )}
+        <CardSegment isFirst={isFirstOfDay} isLast={transactions[index + 1]?.date !== item.date}>
+          <TransactionRow transaction={item} onPress={() => onPressTransaction(item)} />
+        </CardSegment>
+      </>
+    );
+  }
+
+  return (
+    <VirtualList
+      data={transactions}
+      keyExtractor={(transaction) => transaction.id}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      onEndReached={onEndReached}
+      {...pullToRefresh}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  dayHeading: { paddingTop: spacing.lg, paddingBottom: spacing.sm, paddingHorizontal: spacing.xxs },
+});
