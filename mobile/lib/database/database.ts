@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { decodeRows } from './decodeRows';
 import type { TableName } from './recordTables';
 
@@ -67,13 +68,7 @@ function createTransactionHandle(
 export function createDatabase(connection: SqlConnection, context: DatabaseContext): RootDatabase {
   const listeners = new Set<CommitListener>();
   const reader = createTransactionHandle(connection, context, new Set());
-  let queueTail: Promise<unknown> = Promise.resolve();
-
-  function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = queueTail.then(task);
-    queueTail = result.catch(() => undefined);
-    return result;
-  }
+  const enqueueTask = createTaskQueue();
 
   async function runTransaction<Result>(callback: (database: Database) => Promise<Result>): Promise<Result> {
     const changedTables = new Set<TableName>();

@@ -8,6 +8,14 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
 
 export const PHOTO_KIND_LABELS: Record<PhotoKind, string> = { before: 'Before', after: 'After', other: 'Other' };
 
+export const UNIT_LABELS: Record<ProductUnit, string> = {
+  ml: 'ml',
+  g: 'g',
+  unit: 'unit',
+  ampoule: 'ampoule',
+  syringe: 'syringe',
+};
+
 const PLURAL_UNIT_LABELS: Record<ProductUnit, string> = {
   ml: 'ml',
   g: 'g',
@@ -17,7 +25,7 @@ const PLURAL_UNIT_LABELS: Record<ProductUnit, string> = {
 };
 
 export function formatUnit(unit: ProductUnit, quantity: number): string {
-  return quantity === 1 ? unit : PLURAL_UNIT_LABELS[unit];
+  return quantity === 1 ? UNIT_LABELS[unit] : PLURAL_UNIT_LABELS[unit];
 }
 
 const countFormat = new Intl.NumberFormat();
