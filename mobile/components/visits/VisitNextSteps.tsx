@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { useProcedureCatalog } from '../../hooks/useCatalog';
+import { useRecord } from '../../hooks/useRecords';
+import { formatWeekdayDate } from '../../lib/domain/dates';
+import { buildAftercareMessage, suggestNextVisit } from '../../lib/domain/nextSteps';
+import { AppointmentEditorSheet } from '../appointments/AppointmentEditorSheet';
+import { MessageSheet } from '../clients/MessageSheet';
+import { IconTile } from '../ui/IconTile';
+import { Row } from '../ui/Row';
+import { RowGroup } from '../ui/RowGroup';
+import { SectionHeader } from '../ui/SectionHeader';
+
+function describeAftercare(phone: string | null, message: string): string {
+  if (!phone) return 'Add a phone number first';
+  return message === '' ? 'Write a message' : 'By SMS or WhatsApp';
+}
+
+/** A section that follows up on a report that was just saved, or nothing once that report is deleted. */
+export function VisitNextSteps({ reportId }: { reportId: string }): ReactNode {
+  const { data: report } = useRecord('visitReport', reportId);
+  const { data: client } = useRecord('client', report?.clientId);
+  const { data: catalog } = useProcedureCatalog();
+  const [openSheet, setOpenSheet] = useState<'booking' | 'aftercare' | null>(null);
+  if (!report || report.deletedAt !== null || !client || !catalog) return null;
+
+  const procedures = report.procedureIds.flatMap((id) => catalog.itemsById[id] ?? []);
+  const bookableProcedures = procedures.filter(({ deletedAt }) => deletedAt === null);
+  const nextVisit = suggestNextVisit(new Date(report.date), bookableProcedures);
+  const message = buildAftercareMessage(procedures);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  return (
+    <>
+      <SectionHeader title="Report saved" />
+      <RowGroup>
+        <Row
+          leading={<IconTile icon="calendar-outline" color="success" />}
+          title="Book next visit"
+          subtitle={nextVisit ? `Due ${formatWeekdayDate(nextVisit.day)}` : 'Choose a date'}
+          hasChevron
+          onPress={() => setOpenSheet('booking')}
+        />
+        <Row
+          leading={<IconTile icon="chatbubble-outline" color="success" />}
+          title="Send aftercare"
+          subtitle={describeAftercare(client.phone, message)}
+          hasChevron
+          isDisabled={!client.phone}
+          onPress={() => setOpenSheet('aftercare')}
+        />
+      </RowGroup>
+      {openSheet === 'booking' && (
+        <AppointmentEditorSheet
+          prefill={{ clientId: client.id, procedureIds: bookableProcedures.map(({ id }) => id), ...nextVisit }}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === 'aftercare' && client.phone !== null && (
+        <MessageSheet title="Send aftercare" phone={client.phone} message={message} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
