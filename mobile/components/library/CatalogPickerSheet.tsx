@@ -1,6 +1,7 @@
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
 import { listSelectableItems, type Catalog, type CatalogItem } from '../../lib/domain/catalog';
 import type { SearchFields } from '../../lib/domain/search';
+import { toggleItem } from '../../utils/collections';
 import { PickerSheet } from '../ui/PickerSheet';
 
 export interface CatalogSelectionProps<Item> {
@@ -27,10 +28,6 @@ export function CatalogPickerSheet<Item extends CatalogItem>(props: CatalogPicke
   const [newItemName, setNewItemName] = useState<string | null>(null);
   const items = useMemo(() => listSelectableItems(catalog, initialIds), [catalog, initialIds]);
 
-  function toggleItem({ id }: Item): void {
-    onChange(selectedIds.includes(id) ? selectedIds.filter((selectedId) => selectedId !== id) : [...selectedIds, id]);
-  }
-
   return (
     <>
       <PickerSheet
@@ -38,7 +35,7 @@ export function CatalogPickerSheet<Item extends CatalogItem>(props: CatalogPicke
         items={items}
         selectionMode="multiple"
         selectedIds={selectedIds}
-        onPressItem={toggleItem}
+        onPressItem={(item) => onChange(toggleItem(selectedIds, item.id))}
         createAction={{ label: createLabel, onPress: setNewItemName }}
       />
       {newItemName !== null && (

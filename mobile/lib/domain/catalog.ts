@@ -1,7 +1,11 @@
 import type { Procedure, Product } from '../../types/records';
+import { groupItems } from '../../utils/collections';
 import { sortByName } from './collation';
-import { joinDetails } from './labels';
-import type { SearchFields } from './search';
+import { formatCount, joinDetails } from './labels';
+import { formatRepeatInterval } from './repeatInterval';
+import { normalizeText, type SearchFields } from './search';
+
+const MAX_SUGGESTION_COUNT = 3;
 
 export interface CatalogItem {
   id: string;
@@ -43,6 +47,13 @@ export function listSelectableItems<Item extends CatalogItem>(catalog: Catalog<I
   return [...deletedItems, ...catalog.items];
 }
 
+/** The duration, then the repeat interval or, without one, the number of typical products. */
+export function describeProcedure({ durationMin, repeatIntervalDays, productIds }: Procedure): string {
+  const duration = `${durationMin} min`;
+  if (repeatIntervalDays !== null) return joinDetails(duration, formatRepeatInterval(repeatIntervalDays));
+  return joinDetails(duration, productIds.length > 0 && formatCount(productIds.length, 'product'));
+}
+
 export function describeProduct({ manufacturer, category }: Product): string {
   return joinDetails(manufacturer, category);
 }
@@ -53,4 +64,18 @@ export function getProcedureSearchFields({ name }: Procedure): SearchFields {
 
 export function getProductSearchFields({ name, manufacturer, category, ingredients }: Product): SearchFields {
   return { text: [name, manufacturer, category, ingredients].join(' ') };
+}
+
+export function formatBatchName(batch: string | null): string {
+  return batch ? `Batch ${batch}` : 'No batch number';
+}
+
+/** The most used categories of `products` that complete `text`. */
+export function suggestCategories(products: Pick<Product, 'category'>[], text: string): string[] {
+  const prefix = normalizeText(text.trim());
+  return [...groupItems(products, (product) => product.category ?? '')]
+    .sort(([, group], [, otherGroup]) => otherGroup.length - group.length)
+    .map(([category]) => category)
+    .filter((category) => category !== '' && category !== text && normalizeText(category).startsWith(prefix))
+    .slice(0, MAX_SUGGESTION_COUNT);
 }

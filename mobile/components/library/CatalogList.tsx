@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import type { CatalogItem } from '../../lib/domain/catalog';
+import type { SearchFields } from '../../lib/domain/search';
+import { EmptyState } from '../ui/EmptyState';
+import { FloatingButton } from '../ui/FloatingButton';
+import type { IconName } from '../ui/Icon';
+import { SearchableList } from './SearchableList';
+
+interface CatalogListProps<Item> {
+  noun: 'procedure' | 'product';
+  icon: IconName;
+  emptyMessage: string;
+  items: Item[];
+  getSearchFields(item: Item): SearchFields;
+  renderRow(item: Item): ReactNode;
+  onAdd(): void;
+}
+
+export function CatalogList<Item extends CatalogItem>(props: CatalogListProps<Item>): ReactNode {
+  const { noun, icon, emptyMessage, onAdd, ...listProps } = props;
+  if (listProps.items.length === 0) {
+    return (
+      <EmptyState
+        icon={icon}
+        title={`No ${noun}s yet`}
+        message={emptyMessage}
+        action={{ label: `Add your first ${noun}`, onPress: onAdd }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchableList searchPlaceholder={`Search ${noun}s`} {...listProps} />
+      <FloatingButton label={`Add ${noun}`} onPress={onAdd} />
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useProductCatalog } from '../../hooks/useCatalog';
+import { suggestCategories } from '../../lib/domain/catalog';
+import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
+
+interface CategorySuggestionsProps {
+  /** The text of the category input. */
+  value: string;
+  onChange(category: string): void;
+}
+
+export function CategorySuggestions({ value, onChange }: CategorySuggestionsProps): ReactNode {
+  const { data: catalog } = useProductCatalog();
+  const categories = suggestCategories(catalog?.items ?? [], value);
+  if (categories.length === 0) return null;
+  return (
+    <ChipGroup>
+      {categories.map((category) => (
+        <Chip key={category} label={category} onPress={() => onChange(category)} />
+      ))}
+    </ChipGroup>
+  );
+}

@@ -1,0 +1,45 @@
+import type { SkinType } from '../../types/records';
+import type { Birthday } from './birthdays';
+import { formatShortDate, formatWeekdayDate } from './dates';
+import type { DueBack } from './dueBack';
+import { formatCount, joinDetails } from './labels';
+import { DAYS_PER_UNIT } from './repeatInterval';
+
+export const SKIN_TYPE_LABELS: Record<SkinType, string> = {
+  normal: 'Normal',
+  dry: 'Dry',
+  oily: 'Oily',
+  combination: 'Combination',
+  sensitive: 'Sensitive',
+};
+
+const RELATIVE_DAY_LABELS = ['Today', 'Tomorrow'];
+
+export function describeVisits(lastVisitAt: string | null, visitCount: number): string {
+  if (lastVisitAt === null) return 'No visits yet';
+  return joinDetails(`Last visit ${formatShortDate(new Date(lastVisitAt))}`, formatCount(visitCount, 'visit'));
+}
+
+export function describeBirthday({ date, remainingDayCount, age }: Birthday): string {
+  return joinDetails(RELATIVE_DAY_LABELS[remainingDayCount] ?? formatWeekdayDate(date), `turns ${age}`);
+}
+
+/** Rounds down to the longest unit that `overdueDayCount` contains at least twice. */
+export function describeOverduePeriod(overdueDayCount: number): string {
+  if (overdueDayCount === 0) return 'Due today';
+  const unit = (['month', 'week'] as const).find((name) => overdueDayCount >= 2 * DAYS_PER_UNIT[name]) ?? 'day';
+  return `Due ${formatCount(Math.floor(overdueDayCount / DAYS_PER_UNIT[unit]), unit)} ago`;
+}
+
+function getFirstName(name: string): string {
+  return name.split(/\s+/)[0] ?? name;
+}
+
+export function buildDueBackMessage(clientName: string, { procedureNames }: DueBack): string {
+  const procedures = procedureNames.join(' and ');
+  return `Hi ${getFirstName(clientName)}, it’s time for your next ${procedures}. Would you like me to book you in?`;
+}
+
+export function buildBirthdayMessage(clientName: string): string {
+  return `Happy birthday, ${getFirstName(clientName)}! Wishing you a wonderful year.`;
+}

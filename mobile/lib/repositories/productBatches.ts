@@ -1,0 +1,64 @@
+import type { ProductUnit } from '../../types/records';
+import type { Database } from '../database/database';
+
+export interface ProductBatch {
+  /** The normalized batch number; empty for the usages that have none. */
+  id: string;
+  /** As it was last typed. */
+  batch: string | null;
+  clientCount: number;
+  lastUsedAt: string;
+}
+
+export interface BatchUsage {
+  id: string;
+  clientId: string;
+  /** Null while sync has not delivered the client. */
+  clientName: string | null;
+  phone: string | null;
+  date: string;
+  quantity: number;
+  unit: ProductUnit;
+}
+
+/** A recall must find "GL-2291" also where it was typed as "gl 2291". */
+const BATCH_ID_SQL = `upper(replace(replace(coalesce(usage.batch, ''), ' ', ''), '-', ''))`;
+
+/** The most recently used batch comes first. */
+export function listProductBatches(database: Database, productId: string): Promise<ProductBatch[]> {
+  // SQLite takes the ungrouped usage.batch from the row that has max(report.date).
+  return database.getAll(
+    `SELECT
+       ${BATCH_ID_SQL} AS id,
+       usage.batch,
+       count(DISTINCT report.clientId) AS clientCount,
+       max(report.date) AS lastUsedAt
+     FROM productUsages AS usage
+     JOIN visitReports AS report ON report.id = usage.reportId AND report.deletedAt IS NULL
+     WHERE usage.productId = ? AND usage.deletedAt IS NULL
+     GROUP BY ${BATCH_ID_SQL}
+     ORDER BY lastUsedAt DESC`,
+    [productId],
+  );
+}
+
+/** Latest first. */
+export function listBatchUsages(database: Database, productId: string, batchId: string): Promise<BatchUsage[]> {
+  return database.getAll(
+    `SELECT
+       usage.id,
+       report.clientId,
+       client.name AS clientName,
+       client.phone,
+       report.date,
+       usage.quantity,
+       coalesce(usage.unit, product.unit) AS unit
+     FROM productUsages AS usage
+     JOIN products AS product ON product.id = usage.productId
+     JOIN visitReports AS report ON report.id = usage.reportId AND report.deletedAt IS NULL
+     LEFT JOIN clients AS client ON client.id = report.clientId
+     WHERE usage.productId = ? AND ${BATCH_ID_SQL} = ? AND usage.deletedAt IS NULL
+     ORDER BY report.date DESC`,
+    [productId, batchId],
+  );
+}
