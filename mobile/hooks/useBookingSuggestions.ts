@@ -1,5 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { listRankedProcedureIds, listRecentClients, type RecentClient } from '../lib/repositories/bookingSuggestions';
+import {
+  getVisitTotals,
+  listRankedProcedureIds,
+  listRecentClients,
+  type RecentClient,
+  type VisitTotals,
+} from '../lib/repositories/bookingSuggestions';
 import { useCurrentTime } from './useCurrentTime';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
@@ -19,5 +25,13 @@ export function useRankedProcedureIds(clientId: string): UseQueryResult<string[]
     tables: ['appointments', 'visitReports'],
     runQuery: (database) => listRankedProcedureIds(database, clientId),
     keepsPreviousData: true,
+  });
+}
+
+export function useVisitTotals(clientId: string): UseQueryResult<VisitTotals | null> {
+  return useDatabaseQuery({
+    queryKey: ['visitTotals', clientId],
+    tables: ['visitReports'],
+    runQuery: (database) => getVisitTotals(database, clientId),
   });
 }

@@ -1,36 +1,27 @@
 import type { ReactNode } from 'react';
-import { useClientSummaries } from '../../hooks/useClientSummaries';
+import { useVisitTotals } from '../../hooks/useBookingSuggestions';
 import { useRecord } from '../../hooks/useRecords';
-import { formatItemName } from '../../lib/domain/catalog';
 import { formatShortDate } from '../../lib/domain/dates';
 import { formatCount, joinDetails } from '../../lib/domain/labels';
-import type { ClientSummary } from '../../lib/repositories/clientSummaries';
-import { AllergyBanner } from '../clients/AllergyBanner';
-import { Avatar } from '../ui/Avatar';
-import { Row } from '../ui/Row';
-import { RowGroup } from '../ui/RowGroup';
+import type { VisitTotals } from '../../lib/repositories/bookingSuggestions';
+import { QueryFallback } from '../ui/QueryFallback';
 import { TextButton } from '../ui/TextButton';
+import { AppointmentClientCard } from './AppointmentClientCard';
 
-function describeVisits({ lastVisitAt, visitCount }: ClientSummary): string {
+function describeVisits({ lastVisitAt, visitCount }: VisitTotals): string {
   if (lastVisitAt === null) return 'No visits yet';
   return joinDetails(`Last visit ${formatShortDate(new Date(lastVisitAt))}`, formatCount(visitCount, 'visit'));
 }
 
 export function SelectedClient({ clientId, onClear }: { clientId: string; onClear(): void }): ReactNode {
-  const { data: client, isPending } = useRecord('client', clientId);
-  const summary = useClientSummaries().data?.find(({ id }) => id === clientId);
-  const name = isPending ? '' : formatItemName(client ?? undefined);
+  const clientQuery = useRecord('client', clientId);
+  const { data: visitTotals } = useVisitTotals(clientId);
+  if (clientQuery.data === undefined) return <QueryFallback isCompact queries={[clientQuery]} />;
   return (
-    <>
-      <RowGroup>
-        <Row
-          leading={<Avatar name={client?.name ?? ''} />}
-          title={name}
-          subtitle={summary && describeVisits(summary)}
-          trailing={<TextButton label="Change" accessibilityLabel="Change client" onPress={onClear} />}
-        />
-      </RowGroup>
-      {client && <AllergyBanner client={client} />}
-    </>
+    <AppointmentClientCard
+      client={clientQuery.data}
+      subtitle={visitTotals ? describeVisits(visitTotals) : undefined}
+      trailing={<TextButton label="Change" accessibilityLabel="Change client" onPress={onClear} />}
+    />
   );
 }

@@ -1,9 +1,10 @@
-import { addWeeks } from 'date-fns';
+import { addDays, addWeeks } from 'date-fns';
 import type { Procedure } from '../../types/records';
 import type { Catalog } from './catalog';
 import { sumAmounts } from './money';
 
 const SUGGESTED_PROCEDURE_COUNT = 5;
+const DEFAULT_REPEAT_INTERVAL_DAYS = 28;
 
 export interface Recurrence {
   intervalWeeks: number;
@@ -54,4 +55,10 @@ export function listSuggestedProcedureIds(
 ): string[] {
   const candidateIds = new Set([...findActiveProcedures(catalog, rankedIds), ...catalog.items].map(({ id }) => id));
   return [...new Set([...[...candidateIds].slice(0, SUGGESTED_PROCEDURE_COUNT), ...selectedIds])];
+}
+
+/** The day on which the first of `procedures` is due again, or four weeks later when none has a repeat interval. */
+export function getNextVisitDay(visitStart: Date, procedures: Procedure[]): Date {
+  const intervalsInDays = procedures.flatMap((procedure) => procedure.repeatIntervalDays ?? []);
+  return addDays(visitStart, intervalsInDays.length > 0 ? Math.min(...intervalsInDays) : DEFAULT_REPEAT_INTERVAL_DAYS);
 }

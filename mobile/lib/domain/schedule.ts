@@ -1,4 +1,6 @@
 import type { Appointment, TimeOff } from '../../types/records';
+import { formatWeekdayDate } from './dates';
+import type { Formatters } from './locale';
 
 /** An appointment with the client fields that the calendar and the appointment lists show. */
 export interface AppointmentSummary extends Pick<
@@ -14,4 +16,9 @@ export interface AppointmentSummary extends Pick<
 export interface Schedule {
   appointments: AppointmentSummary[];
   timeOff: TimeOff[];
+}
+
+/** "Wed, 17 Mar at 14:30" */
+export function formatDateAndTime(start: Date, { formatTime }: Formatters): string {
+  return `${formatWeekdayDate(start)} at ${formatTime(start)}`;
 }

@@ -22,3 +22,7 @@ export function formatTimeOffPeriod(interval: TimeInterval, { formatTime, format
   if (isSingleDay) return `${startDate}, ${formatTimeRange(start, end)}`;
   return `${startDate}, ${formatTime(start)} – ${formatWeekdayDate(end)}, ${formatTime(end)}`;
 }
+
+export function getTimeOffTitle({ note }: { note: string }): string {
+  return note || 'Time off';
+}

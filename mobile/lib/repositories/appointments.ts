@@ -1,7 +1,9 @@
 import { isSameDay } from 'date-fns';
-import type { Appointment } from '../../types/records';
+import type { Appointment, AppointmentStatus } from '../../types/records';
 import type { Database } from '../database/database';
-import { createRecord, createRecords, updateRecord } from '../database/writeRecords';
+import { findRecords } from '../database/recordRows';
+import { createRecord, createRecords, editRecords, getCurrentTimestamp, updateRecord } from '../database/writeRecords';
+import { canChangeStatus } from '../domain/appointmentStatus';
 import { listOccurrenceStarts, type Booking } from '../domain/booking';
 import { getMinuteOfDay } from '../domain/slots';
 
@@ -49,4 +51,37 @@ export function updateBooking(database: Database, appointment: Appointment, book
       await rescheduleAppointment(database, appointment.id, start);
     }
   });
+}
+
+/** Skips the appointments for which the change is illegal, such as one that sync has completed meanwhile. */
+export function changeAppointmentStatus(database: Database, ids: string[], status: AppointmentStatus): Promise<void> {
+  return database.runTransaction(async (database) => {
+    const appointments = await findRecords(database, 'appointment', ids);
+    const edits = appointments
+      .filter((appointment) => canChangeStatus(appointment.status, status))
+      .map(({ id }) => ({ id, changes: { status } }));
+    await editRecords(database, 'appointment', edits);
+  });
+}
+
+/** The later, still scheduled appointments of the same series. */
+export async function listFollowingAppointmentIds(
+  database: Database,
+  { seriesId, start }: Appointment,
+): Promise<string[]> {
+  const rows = await database.getAll<{ id: string }>(
+    `SELECT id
+     FROM appointments
+     WHERE seriesId = ?
+       AND start > ?
+       AND status = 'scheduled'
+       AND deletedAt IS NULL
+     ORDER BY start`,
+    [seriesId, start],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function markAppointmentReminded(database: Database, appointmentId: string): Promise<void> {
+  await updateRecord(database, 'appointment', appointmentId, { remindedAt: await getCurrentTimestamp(database) });
 }

@@ -57,3 +57,17 @@ export async function listRankedProcedureIds(database: Database, clientId: strin
   const lastIds = await listLastProcedureIds(database, clientId);
   return [...new Set([...lastIds, ...(await listPopularProcedureIds(database))])];
 }
+
+export interface VisitTotals {
+  lastVisitAt: string | null;
+  visitCount: number;
+}
+
+export function getVisitTotals(database: Database, clientId: string): Promise<VisitTotals | null> {
+  return database.getFirst(
+    `SELECT max(date) AS lastVisitAt, count(*) AS visitCount
+     FROM visitReports
+     WHERE clientId = ? AND deletedAt IS NULL`,
+    [clientId],
+  );
+}

@@ -77,3 +77,45 @@ export async function checkBooking(
   }
   return occurrences;
 }
+
+const IS_REPORT_OVERDUE = `
+  appointment.status = 'scheduled'
+  AND appointment.deletedAt IS NULL
+  AND appointment.start < ?1
+  AND ${APPOINTMENT_END_SECONDS} <= unixepoch(?1)`;
+
+/** The appointments that ended by `currentTime` and are still scheduled, latest first. */
+export function listOverdueAppointments(database: Database, currentTime: Date): Promise<AppointmentSummary[]> {
+  return database.getAll(
+    `${SELECT_APPOINTMENT_SUMMARIES}
+     WHERE ${IS_REPORT_OVERDUE}
+     ORDER BY appointment.start DESC`,
+    [currentTime.toISOString()],
+  );
+}
+
+export async function countOverdueAppointments(database: Database, currentTime: Date): Promise<number> {
+  const row = await database.getFirst<{ overdueCount: number }>(
+    `SELECT count(*) AS overdueCount
+     FROM appointments AS appointment
+     WHERE ${IS_REPORT_OVERDUE}`,
+    [currentTime.toISOString()],
+  );
+  return row?.overdueCount ?? 0;
+}
+
+/** The scheduled appointments that start within the interval. */
+export function listScheduledAppointments(
+  database: Database,
+  { start, end }: TimeInterval,
+): Promise<AppointmentSummary[]> {
+  return database.getAll(
+    `${SELECT_APPOINTMENT_SUMMARIES}
+     WHERE appointment.start >= ?
+       AND appointment.start < ?
+       AND appointment.status = 'scheduled'
+       AND appointment.deletedAt IS NULL
+     ORDER BY appointment.start`,
+    [start.toISOString(), end.toISOString()],
+  );
+}

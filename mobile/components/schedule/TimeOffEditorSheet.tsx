@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useSession } from '../../contexts/SessionContext';
+import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useEditorForm } from '../../hooks/useEditorForm';
+import { useDeleteWithUndo } from '../../hooks/useRecords';
+import { useSheet } from '../../hooks/useSheet';
+import { buildTimeOffInput, timeOffFormSchema } from '../../lib/forms/timeOffForm';
+import { saveTimeOff } from '../../lib/repositories/timeOff';
+import type { TimeOff } from '../../types/records';
+import { Button } from '../ui/Button';
+import { FormControl } from '../ui/FormControl';
+import { FormTextField } from '../ui/FormTextField';
+import { Sheet } from '../ui/Sheet';
+import { TextButton } from '../ui/TextButton';
+import { TimeOffPeriodFields } from './TimeOffPeriodFields';
+
+interface TimeOffEditorSheetProps {
+  /** Omitted for new time off. */
+  timeOff?: TimeOff;
+  onClose(): void;
+}
+
+export function TimeOffEditorSheet({ timeOff, onClose }: TimeOffEditorSheetProps): ReactNode {
+  const { database } = useSession();
+  const sheet = useSheet(onClose);
+  const deleteWithUndo = useDeleteWithUndo();
+  const { form, hasUnsavedChanges, isSaving, submitForm } = useEditorForm({
+    schema: timeOffFormSchema,
+    defaultValues: buildTimeOffInput(timeOff),
+    saveValues: (values) => saveTimeOff(database, values, timeOff),
+    onSaved: sheet.closeSheet,
+  });
+  const [deleteTimeOff] = useAsyncHandler(async (id: string) => {
+    await deleteWithUndo({ recordType: 'timeOff', ids: [id], message: 'Time off deleted' });
+    sheet.closeSheet();
+  });
+
+  return (
+    <Sheet
+      controller={sheet}
+      title={timeOff ? 'Edit time off' : 'New time off'}
+      hasUnsavedChanges={hasUnsavedChanges}
+      footer={<Button label="Save time off" isLoading={isSaving} onPress={submitForm} />}
+    >
+      <FormControl control={form.control} name="period">
+        {(field) => <TimeOffPeriodFields {...field} />}
+      </FormControl>
+      <FormTextField control={form.control} name="note" label="Reason" placeholder="Holiday, training, dentist…" />
+      {timeOff && <TextButton label="Delete time off" color="danger" onPress={() => deleteTimeOff(timeOff.id)} />}
+    </Sheet>
+  );
+}
