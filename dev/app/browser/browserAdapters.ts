@@ -4,10 +4,12 @@ import { TextInput } from 'react-native';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { openBrowserPhotoFiles } from './browserPhotoFiles';
 import { browserSharing } from './browserSharing';
+import { installLiveScrollLock } from './liveScrollLock';
 
 export function createBrowserAdapters(): Adapters {
   // BottomSheetTextInput calls this on blur; react-native-web has it under another name.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
+  installLiveScrollLock();
 
   return {
     databaseFiles: nativeDatabaseFiles,
