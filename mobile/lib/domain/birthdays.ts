@@ -1,4 +1,4 @@
-import { addYears, differenceInCalendarDays } from 'date-fns';
+import { addDays, addYears, differenceInCalendarDays, format } from 'date-fns';
 import { parseCalendarDate } from './dates';
 
 const UPCOMING_DAY_COUNT = 14;
@@ -34,7 +34,10 @@ export function selectBirthdayClients<Client extends { birthDate: string | null 
   clients: Client[],
   today: Date,
 ): Client[] {
+  // Filtering on the month's text avoids parsing most of the dates.
+  const monthInfixes = [today, addDays(today, UPCOMING_DAY_COUNT)].map((date) => format(date, '-MM-'));
   return clients
+    .filter(({ birthDate }) => monthInfixes.some((monthInfix) => birthDate?.includes(monthInfix)))
     .flatMap((client) => (client.birthDate ? { client, ...getNextBirthday(client.birthDate, today) } : []))
     .filter(({ remainingDayCount }) => remainingDayCount <= UPCOMING_DAY_COUNT)
     .sort((birthday, otherBirthday) => birthday.remainingDayCount - otherBirthday.remainingDayCount)

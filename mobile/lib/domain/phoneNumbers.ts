@@ -3,16 +3,19 @@ import { AsYouType, isSupportedCountry, parsePhoneNumberFromString, type Country
 /** A country code has at most three digits, and a trunk prefix fewer. */
 const MAX_PREFIX_LENGTH = 3;
 const COMPARED_SUFFIX_LENGTH = 4;
+/** A number ends where an extension, a remark or a second number starts. */
+const FIRST_NUMBER_PATTERN = /[+\d][^\p{L},;+]*/u;
 
 function getCountry(regionCode: string | null): CountryCode | undefined {
   return regionCode && isSupportedCountry(regionCode) ? regionCode : undefined;
 }
 
-/** The digits of `phone`, after a "+" if it starts with "+" or "00". */
+/** The digits of the first number in `phone`, after a "+" if it starts with "+" or "00". */
 export function normalizePhone(phone: string): string {
+  const firstNumber = FIRST_NUMBER_PATTERN.exec(phone)?.[0] ?? '';
   // "(0)" marks a trunk prefix that is not dialled after the country code.
-  return phone
-    .replace(/^(\s*(?:\+|00)[\d\s]+)\(0\)/, '$1')
+  return firstNumber
+    .replace(/^((?:\+|00)[\d\s]+)\(0\)/, '$1')
     .replace(/[^\d+]/g, '')
     .replace(/^00/, '+');
 }
@@ -21,7 +24,7 @@ export function normalizePhone(phone: string): string {
 export function getInternationalDigits(phone: string, regionCode: string | null): string {
   const parsedNumber = parsePhoneNumberFromString(phone, getCountry(regionCode));
   const internationalNumber = parsedNumber?.isPossible() ? parsedNumber.number : normalizePhone(phone);
-  return internationalNumber.replaceAll('+', '');
+  return internationalNumber.replace('+', '');
 }
 
 /** Both arguments are results of `normalizePhone`. */

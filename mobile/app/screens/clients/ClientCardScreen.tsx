@@ -58,6 +58,7 @@ export function ClientCardScreen({ route, navigation }: ScreenProps<'ClientCard'
               history={history}
               procedures={procedures}
               hasPhotos={photosByReportId.size > 0}
+              savedReportId={savedReportId}
             />
           }
           ListEmptyComponent={

@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { SummaryStrip } from '../../../components/ui/SummaryStrip';
 import { ReportDraftList } from '../../../components/visits/ReportDraftList';
+import { VisitNextSteps } from '../../../components/visits/VisitNextSteps';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import type { Catalog } from '../../../lib/domain/catalog';
 import type { ClientHistory } from '../../../lib/repositories/clientHistory';
@@ -21,10 +22,17 @@ interface ClientOverviewProps {
   history: ClientHistory;
   procedures: Catalog<Procedure>;
   hasPhotos: boolean;
+  savedReportId: string | undefined;
 }
 
 /** The part of the client card above the list of visits. */
-export function ClientOverview({ client, history, procedures, hasPhotos }: ClientOverviewProps): ReactNode {
+export function ClientOverview({
+  client,
+  history,
+  procedures,
+  hasPhotos,
+  savedReportId,
+}: ClientOverviewProps): ReactNode {
   const navigation = useNavigation();
   const { formatShortMoney } = useFormatters();
   const [isBooking, setIsBooking] = useState(false);
@@ -35,6 +43,7 @@ export function ClientOverview({ client, history, procedures, hasPhotos }: Clien
     <View style={styles.overview}>
       <ClientIdentity client={client} />
       <AllergyBanner client={client} />
+      {savedReportId !== undefined && <VisitNextSteps reportId={savedReportId} />}
       <View style={styles.actions}>
         <Button label="Book" icon="add" onPress={() => setIsBooking(true)} style={styles.bookButton} />
         <Button
