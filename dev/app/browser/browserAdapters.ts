@@ -1,10 +1,13 @@
 import type { Adapters } from '@dermafolio/mobile/lib/adapters/adapters';
 import { nativeDatabaseFiles } from '@dermafolio/mobile/lib/adapters/native/nativeDatabaseFiles';
 import { TextInput } from 'react-native';
+import { BrowserCameraPreview } from './BrowserCameraPreview';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { openBrowserPhotoFiles } from './browserPhotoFiles';
+import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserSharing } from './browserSharing';
 import { installLiveScrollLock } from './liveScrollLock';
+import { browserViewCapture } from './browserViewCapture';
 
 export function createBrowserAdapters(): Adapters {
   // BottomSheetTextInput calls this on blur; react-native-web has it under another name.
@@ -19,6 +22,9 @@ export function createBrowserAdapters(): Adapters {
       deleteValue: async (key) => localStorage.removeItem(key),
     },
     openPhotoFiles: openBrowserPhotoFiles,
+    photoPicker: browserPhotoPicker,
+    CameraPreview: BrowserCameraPreview,
+    viewCapture: browserViewCapture,
     DateTimeInput: BrowserDateTimeInput,
     links: {
       openUrl: async (url) => void window.open(url),

@@ -1,5 +1,5 @@
 import type { PhotoFiles } from '@dermafolio/mobile/lib/adapters/photoFiles';
-import { clear, createStore, del, get, set } from 'idb-keyval';
+import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 
 /** Stores the photos' bytes in IndexedDB. */
 export function openBrowserPhotoFiles(accountId: string): PhotoFiles {
@@ -29,7 +29,9 @@ export function openBrowserPhotoFiles(accountId: string): PhotoFiles {
     findOriginalUri: findUri,
     findCachedUri: findUri,
     readFile,
-    deleteOriginal: (fileName) => del(fileName, store),
+    listFileNames: () => keys<string>(store),
+    deleteFile: (fileName) => del(fileName, store),
+    deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
     deleteAllFiles: () => clear(store),
 
     async uploadOriginal(fileName, { url, headers, signal }) {

@@ -1,19 +1,12 @@
+import { useEffect, useImperativeHandle } from 'react';
 import { NativeDateTimeInput } from '../../lib/adapters/native/NativeDateTimeInput';
 import { createTestConnection } from './testDatabase';
+import { createTestPhotoFiles, createTestPhotoPicker } from './testPhotoAdapters';
 
-function createTestPhotoFiles() {
-  const originalNames = new Set();
-  return {
-    originalNames,
-    importOriginal: jest.fn(async (_sourceUri, fileName) => void originalNames.add(fileName)),
-    findOriginalUri: async (fileName) => (originalNames.has(fileName) ? `file:///photos/${fileName}` : null),
-    uploadOriginal: jest.fn(),
-    deleteOriginal: jest.fn(async (fileName) => void originalNames.delete(fileName)),
-    findCachedUri: async () => null,
-    writeCachedFile: async (fileName) => `file:///cache/${fileName}`,
-    readFile: jest.fn(async () => new Uint8Array([0xff, 0xd8, 0xff])),
-    deleteAllFiles: jest.fn(async () => originalNames.clear()),
-  };
+function TestCameraPreview({ ref, onReady }) {
+  useImperativeHandle(ref, () => ({ takePhoto: async () => [{ uri: 'file:///cache/preview.jpg', takenAt: null }] }));
+  useEffect(() => onReady(), [onReady]);
+  return null;
 }
 
 export function createTestAdapters() {
@@ -27,6 +20,9 @@ export function createTestAdapters() {
       deleteValue: async (key) => void storedValues.delete(key),
     },
     openPhotoFiles: () => photoFiles,
+    photoPicker: createTestPhotoPicker(),
+    CameraPreview: TestCameraPreview,
+    viewCapture: { captureJpeg: jest.fn(async () => 'file:///cache/capture.jpg') },
     DateTimeInput: NativeDateTimeInput,
     links: { openUrl: jest.fn(async () => {}), openSystemSettings: jest.fn(async () => {}) },
     sharing: {

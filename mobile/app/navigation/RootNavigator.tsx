@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary } from '../../components/ui/ErrorBoundary';
 import { StackHeader } from '../../components/ui/StackHeader';
+import { usePhotoMaintenance } from '../../hooks/usePhotoMaintenance';
 import { calendarRoutes } from '../screens/calendar/routes';
 import { clientRoutes } from '../screens/clients/routes';
 import { financeRoutes } from '../screens/finance/routes';
@@ -12,6 +13,7 @@ import { TabNavigator } from './TabNavigator';
 
 /** Every route uses the card presentation: a native modal would cover the sheets and toasts of the root. */
 export function RootNavigator(): ReactNode {
+  usePhotoMaintenance();
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}

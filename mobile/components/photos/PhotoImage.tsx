@@ -15,14 +15,28 @@ interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'allowDownscal
   accessibilityLabel: string;
 }
 
-/** Fills its parent with a photo, which it downloads on demand. */
-export function PhotoImage({ photo, size, ...imageProps }: PhotoImageProps): ReactNode {
+/**
+ * Fills its parent with a photo, which it downloads on demand. The thumbnail replaces a full size that is unavailable;
+ * `onLoad` is called for the requested size only.
+ */
+export function PhotoImage({ photo, size, onLoad, ...imageProps }: PhotoImageProps): ReactNode {
   const styles = useStyles();
-  const { data: uri, isPending, isError } = usePhotoUri(photo, size);
+  const { data: requestedUri, isPending, isError } = usePhotoUri(photo, size);
+  const { data: thumbnailUri } = usePhotoUri(photo, 'thumbnail');
+  const uri = requestedUri ?? thumbnailUri;
 
   if (uri) {
     // The file is already local; a disk cache would keep a copy outside the account's directory.
-    return <Image source={{ uri }} recyclingKey={photo.id} cachePolicy="memory" style={styles.image} {...imageProps} />;
+    return (
+      <Image
+        source={{ uri }}
+        recyclingKey={photo.id}
+        cachePolicy="memory"
+        onLoad={requestedUri ? onLoad : undefined}
+        style={styles.image}
+        {...imageProps}
+      />
+    );
   }
   return (
     <View style={styles.placeholder}>

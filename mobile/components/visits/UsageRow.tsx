@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
 import { formatItemName } from '../../lib/domain/catalog';
 import { formatUnit } from '../../lib/domain/labels';
-import type { DraftUsage } from '../../lib/domain/reportDraft';
+import { getUsageUnit, type DraftUsage } from '../../lib/domain/reportDraft';
 import type { Product } from '../../types/records';
 import { Row, type RowProps } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-interface UsageRowProps extends Pick<RowProps, 'titleAccessory' | 'onPress'> {
+interface UsageRowProps extends Pick<RowProps, 'onPress'> {
   usage: DraftUsage;
   product: Product | undefined;
 }
 
-export function UsageRow({ usage, product, ...rowProps }: UsageRowProps): ReactNode {
+export function UsageRow({ usage, product, onPress }: UsageRowProps): ReactNode {
   const { formatDecimal } = useFormatters();
   const { quantity, batch } = usage;
-  const unit = usage.unit ?? product?.unit ?? 'unit';
+  const unit = getUsageUnit(usage, product);
   return (
     <Row
-      {...rowProps}
+      onPress={onPress}
       title={formatItemName(product)}
       subtitle={batch ? `Batch ${batch}` : undefined}
       trailing={

@@ -1,17 +1,23 @@
 import type { ComponentType } from 'react';
+import type { CameraPreviewProps } from './cameraPreview';
 import type { DatabaseFiles } from './databaseFiles';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceAuthentication } from './deviceAuthentication';
 import type { Links } from './links';
 import type { PhotoFiles } from './photoFiles';
+import type { PhotoPicker } from './photoPicker';
 import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
+import type { ViewCapture } from './viewCapture';
 
 /** The device capabilities that an entry point passes to `App`. */
 export interface Adapters {
   databaseFiles: DatabaseFiles;
   tokenStorage: TokenStorage;
   openPhotoFiles(accountId: string): PhotoFiles;
+  photoPicker: PhotoPicker;
+  CameraPreview: ComponentType<CameraPreviewProps>;
+  viewCapture: ViewCapture;
   DateTimeInput: ComponentType<DateTimeInputProps>;
   links: Links;
   sharing: Sharing;

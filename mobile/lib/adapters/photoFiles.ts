@@ -9,11 +9,16 @@ export interface PhotoFiles {
   importOriginal(sourceUri: string, fileName: string): Promise<void>;
   findOriginalUri(fileName: string): Promise<string | null>;
   uploadOriginal(fileName: string, request: UploadRequest): Promise<UploadResponse>;
-  deleteOriginal(fileName: string): Promise<void>;
   findCachedUri(fileName: string): Promise<string | null>;
   /** Returns the file's URI. */
   writeCachedFile(fileName: string, content: Uint8Array): Promise<string>;
   /** Reads a file by a URI that this adapter returned. */
   readFile(uri: string): Promise<Uint8Array>;
+  /** Lists the originals and the cached files. */
+  listFileNames(): Promise<string[]>;
+  /** Deletes an original or a cached file, if it exists. */
+  deleteFile(fileName: string): Promise<void>;
+  /** Deletes the copy that a picker or the camera left in the app's cache. Any other URI is ignored. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   deleteAllFiles(): Promise<void>;
 }

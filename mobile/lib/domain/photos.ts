@@ -1,5 +1,5 @@
 import { isValid, parse } from 'date-fns';
-import type { Photo, PhotoKind } from '../../types/records';
+import type { Photo } from '../../types/records';
 import { groupItems } from '../../utils/collections';
 import { formatFullDate } from './dates';
 import { PHOTO_KIND_LABELS } from './labels';
@@ -30,8 +30,9 @@ export function listZones(photos: Pick<Photo, 'zone'>[]): string[] {
 }
 
 /** A report's first photo of a zone is "before", and the following ones are "after". */
-export function suggestPhotoKind(reportPhotos: PhotoTag[], zone: string | null): PhotoKind {
-  return filterByZone(reportPhotos, zone).some((photo) => photo.kind === 'before') ? 'after' : 'before';
+export function suggestPhotoTag(reportPhotos: PhotoTag[], zone = reportPhotos.at(-1)?.zone ?? null): PhotoTag {
+  const hasBeforePhoto = filterByZone(reportPhotos, zone).some((photo) => photo.kind === 'before');
+  return { kind: hasBeforePhoto ? 'after' : 'before', zone };
 }
 
 /** The accessible name: "Before photo, Cheeks, 17 Mar 2027". */
@@ -44,4 +45,10 @@ export function parseExifDate(exifDate: unknown): string | null {
   if (typeof exifDate !== 'string') return null;
   const date = parse(exifDate.trim(), 'yyyy:MM:dd HH:mm:ss', 0);
   return isValid(date) && date.getFullYear() >= MIN_EXIF_YEAR ? date.toISOString() : null;
+}
+
+/** The photo whose framing a new one of `zone` should match: the first "before" in `photos`, or else the first. */
+export function findFramingReference<Item extends PhotoTag>(photos: Item[], zone: string | null): Item | undefined {
+  const zonePhotos = filterByZone(photos, zone);
+  return zonePhotos.find(({ kind }) => kind === 'before') ?? zonePhotos[0];
 }

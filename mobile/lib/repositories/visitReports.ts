@@ -9,6 +9,13 @@ export interface Visit {
   photos: Photo[];
 }
 
+export interface LastUsage {
+  /** From this client's latest visit only: a dose is never suggested from another client's. */
+  dose: Pick<ProductUsage, 'quantity' | 'unit'> | null;
+  /** From any client's latest visit, because one package serves several. */
+  batch: string | null;
+}
+
 export interface PreviousVisitFilter {
   clientId: string;
   /** An exclusive instant. */
@@ -46,4 +53,26 @@ export async function findPreviousVisit(database: Database, filter: PreviousVisi
     [filter.clientId, filter.beforeDate, filter.excludedReportId ?? null],
   );
   return report && findVisit(database, report.id);
+}
+
+export async function getLastUsage(database: Database, productId: string, clientId: string): Promise<LastUsage> {
+  const dose = await database.getFirst<LastUsage['dose']>(
+    `SELECT usage.quantity, usage.unit
+     FROM visitReports AS report
+     CROSS JOIN productUsages AS usage INDEXED BY productUsagesByReport ON usage.reportId = report.id
+     WHERE report.clientId = ? AND report.deletedAt IS NULL AND usage.productId = ? AND usage.deletedAt IS NULL
+     ORDER BY report.date DESC
+     LIMIT 1`,
+    [clientId, productId],
+  );
+  const batchRow = await database.getFirst<{ batch: string }>(
+    `SELECT usage.batch
+     FROM productUsages AS usage
+     JOIN visitReports AS report ON report.id = usage.reportId
+     WHERE usage.productId = ? AND usage.batch IS NOT NULL AND usage.deletedAt IS NULL
+     ORDER BY report.date DESC
+     LIMIT 1`,
+    [productId],
+  );
+  return { dose, batch: batchRow?.batch ?? null };
 }

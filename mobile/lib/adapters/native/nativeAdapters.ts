@@ -1,16 +1,22 @@
 import type { Adapters } from '../adapters';
+import { NativeCameraPreview } from './NativeCameraPreview';
 import { nativeDatabaseFiles } from './nativeDatabaseFiles';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeDeviceAuthentication } from './nativeDeviceAuthentication';
 import { nativeLinks } from './nativeLinks';
 import { openNativePhotoFiles } from './nativePhotoFiles';
+import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeSharing } from './nativeSharing';
 import { nativeTokenStorage } from './nativeTokenStorage';
+import { nativeViewCapture } from './nativeViewCapture';
 
 export const nativeAdapters: Adapters = {
   databaseFiles: nativeDatabaseFiles,
   tokenStorage: nativeTokenStorage,
   openPhotoFiles: openNativePhotoFiles,
+  photoPicker: nativePhotoPicker,
+  CameraPreview: NativeCameraPreview,
+  viewCapture: nativeViewCapture,
   DateTimeInput: NativeDateTimeInput,
   links: nativeLinks,
   sharing: nativeSharing,

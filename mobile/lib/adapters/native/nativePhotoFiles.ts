@@ -6,9 +6,14 @@ function findFileUri(directory: Directory, fileName: string): string | null {
   return file.exists ? file.uri : null;
 }
 
+function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
 export function openNativePhotoFiles(accountId: string): PhotoFiles {
   const originalDirectory = new Directory(Paths.document, 'photos', accountId);
   const cacheDirectory = new Directory(Paths.cache, 'photos', accountId);
+  const directories = [originalDirectory, cacheDirectory];
 
   return {
     async importOriginal(sourceUri, fileName) {
@@ -31,11 +36,6 @@ export function openNativePhotoFiles(accountId: string): PhotoFiles {
       });
     },
 
-    async deleteOriginal(fileName) {
-      const file = new File(originalDirectory, fileName);
-      if (file.exists) file.delete();
-    },
-
     findCachedUri: async (fileName) => findFileUri(cacheDirectory, fileName),
 
     async writeCachedFile(fileName, content) {
@@ -50,10 +50,15 @@ export function openNativePhotoFiles(accountId: string): PhotoFiles {
 
     readFile: (uri) => new File(uri).bytes(),
 
-    async deleteAllFiles() {
-      for (const directory of [originalDirectory, cacheDirectory]) {
-        if (directory.exists) directory.delete();
-      }
+    listFileNames: async () =>
+      directories.flatMap((directory) => (directory.exists ? directory.list() : [])).map((file) => file.name),
+
+    deleteFile: async (fileName) => directories.forEach((directory) => deleteIfExists(new File(directory, fileName))),
+
+    async deleteTemporaryFile(uri) {
+      if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
     },
+
+    deleteAllFiles: async () => directories.forEach(deleteIfExists),
   };
 }

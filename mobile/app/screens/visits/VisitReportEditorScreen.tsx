@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../../components/ui/EmptyState';
+import { QueryFallback } from '../../../components/ui/QueryFallback';
+import { Screen } from '../../../components/ui/Screen';
+import { StackHeader } from '../../../components/ui/StackHeader';
+import { ReportEditor } from '../../../components/visits/ReportEditor';
+import { useProcedureCatalog, useProductCatalog } from '../../../hooks/useCatalog';
+import { useClientPhotos } from '../../../hooks/usePhotos';
+import { useRecord } from '../../../hooks/useRecords';
+import { useOpenedDraft } from '../../../hooks/useReportDrafts';
+import type { ScreenProps } from '../../navigation/stack';
+
+export function VisitReportEditorScreen({ navigation, route }: ScreenProps<'VisitReportEditor'>): ReactNode {
+  const { clientId } = route.params;
+  const clientQuery = useRecord('client', clientId);
+  const draftQuery = useOpenedDraft(route.params);
+  const photosQuery = useClientPhotos(clientId);
+  const proceduresQuery = useProcedureCatalog();
+  const productsQuery = useProductCatalog();
+  const client = clientQuery.data;
+  const draft = draftQuery.data;
+
+  if (!client || !draft || !photosQuery.data || !proceduresQuery.data || !productsQuery.data) {
+    return (
+      <Screen>
+        <StackHeader title="Visit report" />
+        {client === null ? (
+          <EmptyState
+            icon="cloud-download-outline"
+            title="Client not downloaded yet"
+            message="Connect to the internet. The report opens once this client reaches this phone."
+          />
+        ) : (
+          <QueryFallback queries={[clientQuery, draftQuery, photosQuery, proceduresQuery, productsQuery]} />
+        )}
+      </Screen>
+    );
+  }
+
+  return (
+    <ReportEditor
+      openedDraft={draft}
+      client={client}
+      savedPhotos={photosQuery.data}
+      procedures={proceduresQuery.data}
+      products={productsQuery.data}
+      // Without a client card in the stack, popTo replaces the editor with one.
+      onSaved={() => navigation.popTo('ClientCard', { clientId, savedReportId: draft.reportId })}
+      onDiscarded={navigation.goBack}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { Database } from '../database/database';
+import { findRecord } from '../database/recordRows';
+import { applyProcedureChange, type ReportDraft, type ReportValues } from '../domain/reportDraft';
+import { getProcedureCatalog, getProductCatalog } from './catalog';
+import { findDraft, listClientDrafts, storeDraft } from './reportDrafts';
+import { extractReportValues, mergeReportValues } from './reportValues';
+import { findPreviousVisit, findVisit, type Visit } from './visitReports';
+
+/** Identifies a saved or unfinished report, or the appointment to report on, or with neither a walk-in visit. */
+export interface ReportTarget {
+  clientId: string;
+  appointmentId?: string;
+  reportId?: string;
+}
+
+const UNCHANGED_STATE = { amountText: null, isAwaitingPicker: false };
+
+async function buildNewDraft(database: Database, clientId: string, reportId: string): Promise<ReportDraft> {
+  const appointment = await findRecord(database, 'appointment', reportId);
+  const date = appointment?.start ?? new Date(database.getDeviceTime()).toISOString();
+  const procedureIds = appointment?.procedureIds ?? [];
+  const procedureCatalog = await getProcedureCatalog(database);
+  const previousVisit = await findPreviousVisit(database, { clientId, beforeDate: date });
+
+  const values: ReportValues = {
+    date,
+    procedureIds,
+    amountPaid: appointment?.price ?? 0,
+    paymentMethod: previousVisit?.report.paymentMethod ?? 'card',
+    notes: '',
+    usages: applyProcedureChange([], {
+      previousProcedures: [],
+      procedures: procedureIds.flatMap((id) => procedureCatalog.itemsById[id] ?? []),
+      products: await getProductCatalog(database),
+      createId: database.createId,
+    }),
+    photos: [],
+  };
+  const appointmentId = appointment?.id ?? null;
+  return { reportId, clientId, appointmentId, isNewReport: true, initialValues: values, values, ...UNCHANGED_STATE };
+}
+
+function buildEditDraft(visit: Visit): ReportDraft {
+  const { id: reportId, clientId, appointmentId } = visit.report;
+  const values = extractReportValues(visit);
+  return { reportId, clientId, appointmentId, isNewReport: false, initialValues: values, values, ...UNCHANGED_STATE };
+}
+
+/** Brings what another device saved meanwhile into the draft, so that the editor shows what Save will produce. */
+async function rebaseDraft(database: Database, draft: ReportDraft, visit: Visit): Promise<ReportDraft> {
+  const savedValues = extractReportValues(visit);
+  const values = mergeReportValues(draft.initialValues, draft.values, savedValues);
+  const rebasedDraft = { ...draft, isNewReport: false, initialValues: savedValues, values };
+  await storeDraft(database, rebasedDraft);
+  return rebasedDraft;
+}
+
+async function getWalkInReportId(database: Database, clientId: string): Promise<string> {
+  const drafts = await listClientDrafts(database, clientId);
+  const unfinishedDraft = drafts.find(({ isNewReport, appointmentId }) => isNewReport && appointmentId === null);
+  return unfinishedDraft?.reportId ?? database.createId();
+}
+
+/** Resumes the stored draft of `target`, or builds one, which is not stored until it has a change. */
+export function openReportDraft(database: Database, target: ReportTarget): Promise<ReportDraft> {
+  return database.runTransaction(async (database) => {
+    // A report has its appointment's id, so completing one visit on two devices books its income once.
+    const reportId = target.reportId ?? target.appointmentId ?? (await getWalkInReportId(database, target.clientId));
+    const draft = await findDraft(database, reportId);
+    const visit = await findVisit(database, reportId);
+    if (!visit) return draft ?? buildNewDraft(database, target.clientId, reportId);
+    return draft ? rebaseDraft(database, draft, visit) : buildEditDraft(visit);
+  });
+}
