@@ -6,6 +6,7 @@ import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { openBrowserPhotoFiles } from './browserPhotoFiles';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserSharing } from './browserSharing';
+import { installDragClickSuppression } from './dragClickSuppression';
 import { installLiveScrollLock } from './liveScrollLock';
 import { browserViewCapture } from './browserViewCapture';
 
@@ -13,6 +14,7 @@ export function createBrowserAdapters(): Adapters {
   // BottomSheetTextInput calls this on blur; react-native-web has it under another name.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
   installLiveScrollLock();
+  installDragClickSuppression();
 
   return {
     databaseFiles: nativeDatabaseFiles,
