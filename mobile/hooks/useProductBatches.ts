@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
-  listBatchUsages,
+  listBatchClients,
   listProductBatches,
-  type BatchUsage,
+  type BatchClient,
   type ProductBatch,
 } from '../lib/repositories/productBatches';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -15,10 +15,10 @@ export function useProductBatches(productId: string): UseQueryResult<ProductBatc
   });
 }
 
-export function useBatchUsages(productId: string, batchId: string): UseQueryResult<BatchUsage[]> {
+export function useBatchClients(productId: string, batchId: string): UseQueryResult<BatchClient[]> {
   return useDatabaseQuery({
-    queryKey: ['batchUsages', productId, batchId],
+    queryKey: ['batchClients', productId, batchId],
     tables: ['productUsages', 'products', 'visitReports', 'clients'],
-    runQuery: (database) => listBatchUsages(database, productId, batchId),
+    runQuery: (database) => listBatchClients(database, productId, batchId),
   });
 }

@@ -12,6 +12,9 @@ import type { MessageDraft } from './clientListActions';
 import { ContactButtons } from './ContactButtons';
 import { MessageSheet } from './MessageSheet';
 
+/** A longer name gets a line of its own, because the buttons leave it too little width. */
+const MAX_INLINE_NAME_LENGTH = 22;
+
 export function ClientIdentity({ client }: { client: Client }): ReactNode {
   const { name, phone, birthDate, skinType } = client;
   const today = useStartOfToday();
@@ -21,25 +24,33 @@ export function ClientIdentity({ client }: { client: Client }): ReactNode {
     skinType && `${SKIN_TYPE_LABELS[skinType]} skin`,
   );
 
+  const isNameInline = name.length <= MAX_INLINE_NAME_LENGTH;
+  const heading = (
+    <Text role="heading" variant="heading">
+      {name}
+    </Text>
+  );
+
   return (
-    <View style={styles.identity}>
-      <Avatar name={name} isLarge />
-      <View style={styles.texts}>
-        <Text role="heading" variant="heading">
-          {name}
-        </Text>
-        {details !== '' && (
-          <Text variant="caption" color="secondaryText">
-            {details}
+    <>
+      {!isNameInline && heading}
+      <View style={styles.identity}>
+        <Avatar name={name} isLarge />
+        <View style={styles.texts}>
+          {isNameInline && heading}
+          {details !== '' && (
+            <Text variant="caption" color="secondaryText">
+              {details}
+            </Text>
+          )}
+          <Text selectable variant="caption" color="secondaryText">
+            {phone || 'No phone number'}
           </Text>
-        )}
-        <Text selectable variant="caption" color="secondaryText">
-          {phone || 'No phone number'}
-        </Text>
+        </View>
+        <ContactButtons name={name} phone={phone} onComposeMessage={setMessageDraft} />
+        {messageDraft && <MessageSheet {...messageDraft} onClose={() => setMessageDraft(null)} />}
       </View>
-      <ContactButtons name={name} phone={phone} onComposeMessage={setMessageDraft} />
-      {messageDraft && <MessageSheet {...messageDraft} onClose={() => setMessageDraft(null)} />}
-    </View>
+    </>
   );
 }
 

@@ -10,9 +10,12 @@ import { SectionHeader } from '../ui/SectionHeader';
 const MAX_EXPANDED_NOTES_LENGTH = 240;
 const COLLAPSED_LINE_COUNT = 3;
 
+/** Shows only what is filled in. */
 export function ClientProfile({ client }: { client: Client }): ReactNode {
-  const { birthDate, notes } = client;
+  const { birthDate, notes, photoConsentAt } = client;
   const [isExpanded, setIsExpanded] = useState(false);
+  if (notes === '' && birthDate === null && photoConsentAt === null) return null;
+
   const isCollapsible = notes.length > MAX_EXPANDED_NOTES_LENGTH;
   const toggleAction = {
     label: isExpanded ? 'Shorten notes' : 'Show full notes',
@@ -34,7 +37,7 @@ export function ClientProfile({ client }: { client: Client }): ReactNode {
         {birthDate !== null && (
           <Row icon="gift-outline" title="Birth date" value={formatFullDate(parseCalendarDate(birthDate))} />
         )}
-        <PhotoConsentRow client={client} />
+        {photoConsentAt !== null && <PhotoConsentRow client={client} />}
       </RowGroup>
     </>
   );

@@ -1,23 +1,31 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GALLERY_COLUMN_COUNT } from '../../lib/domain/clientGallery';
 import { spacing } from '../../lib/theme/tokens';
 import type { Photo } from '../../types/records';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 
 interface PhotoRowProps {
-  /** At most `GALLERY_COLUMN_COUNT`. */
+  /** Only the first `columnCount` are shown. */
   photos: Photo[];
+  columnCount: number;
+  isLarge?: boolean;
   onOpenPhoto(photoId: string): void;
 }
 
-export function PhotoRow({ photos, onOpenPhoto }: PhotoRowProps): ReactNode {
-  const cells = Array.from({ length: GALLERY_COLUMN_COUNT }, (_, columnIndex) => photos[columnIndex]);
+export function PhotoRow({ photos, columnCount, isLarge, onOpenPhoto }: PhotoRowProps): ReactNode {
+  const cells = Array.from({ length: columnCount }, (_, columnIndex) => photos[columnIndex]);
   return (
     <View style={styles.row}>
       {cells.map((photo, columnIndex) => (
         <View key={columnIndex} style={styles.cell}>
-          {photo && <PhotoThumbnail photo={photo} onPress={() => onOpenPhoto(photo.id)} style={styles.thumbnail} />}
+          {photo && (
+            <PhotoThumbnail
+              photo={photo}
+              isLarge={isLarge}
+              onPress={() => onOpenPhoto(photo.id)}
+              style={styles.thumbnail}
+            />
+          )}
         </View>
       ))}
     </View>

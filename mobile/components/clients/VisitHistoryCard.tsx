@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '../../contexts/SettingsContext';
-import { GALLERY_COLUMN_COUNT } from '../../lib/domain/clientGallery';
 import { formatLongDate } from '../../lib/domain/dates';
 import { formatCount } from '../../lib/domain/labels';
 import type { ClientVisit } from '../../lib/repositories/clientHistory';
@@ -12,6 +11,8 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { TextButton } from '../ui/TextButton';
 import { PhotoRow } from './PhotoRow';
+
+const PREVIEW_PHOTO_COUNT = 3;
 
 interface VisitHistoryCardProps {
   visit: ClientVisit;
@@ -29,7 +30,7 @@ export function VisitHistoryCard({
   onOpenPhoto,
 }: VisitHistoryCardProps): ReactNode {
   const { formatMoney } = useFormatters();
-  const hiddenPhotoCount = photos.length - GALLERY_COLUMN_COUNT;
+  const hiddenPhotoCount = photos.length - PREVIEW_PHOTO_COUNT;
   const openReport = (): void => onOpenReport(visit.id);
   return (
     <Card style={[styles.card, photos.length > 0 && styles.cardWithPhotos]}>
@@ -43,7 +44,7 @@ export function VisitHistoryCard({
         }
         onPress={openReport}
       />
-      {photos.length > 0 && <PhotoRow photos={photos.slice(0, GALLERY_COLUMN_COUNT)} onOpenPhoto={onOpenPhoto} />}
+      {photos.length > 0 && <PhotoRow photos={photos} columnCount={PREVIEW_PHOTO_COUNT} onOpenPhoto={onOpenPhoto} />}
       {hiddenPhotoCount > 0 && <TextButton label={formatCount(hiddenPhotoCount, 'more photo')} onPress={openReport} />}
     </Card>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useProductCatalog } from '../../hooks/useCatalog';
 import { suggestCategories } from '../../lib/domain/catalog';
 import { Chip } from '../ui/Chip';
@@ -15,10 +16,14 @@ export function CategorySuggestions({ value, onChange }: CategorySuggestionsProp
   const categories = suggestCategories(catalog?.items ?? [], value);
   if (categories.length === 0) return null;
   return (
-    <ChipGroup>
+    <ChipGroup style={styles.suggestions}>
       {categories.map((category) => (
         <Chip key={category} label={category} onPress={() => onChange(category)} />
       ))}
     </ChipGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  suggestions: { justifyContent: 'flex-end' },
+});

@@ -30,7 +30,7 @@ export function ProcedureBasicFields({ form }: ProcedureBasicFieldsProps): React
           suffix="min"
           selectTextOnFocus
         />
-        <FormAmountField control={form.control} name="price" label="Default price" />
+        <FormAmountField control={form.control} name="price" label="Default price" placeholder="" />
       </FieldRow>
     </>
   );

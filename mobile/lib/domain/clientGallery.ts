@@ -1,7 +1,7 @@
 import type { Photo, PhotoKind } from '../../types/records';
 import { groupItems } from '../../utils/collections';
 
-export const GALLERY_COLUMN_COUNT = 3;
+export const GALLERY_COLUMN_COUNT = 2;
 
 const KIND_ORDER: Record<PhotoKind, number> = { before: 0, after: 1, other: 2 };
 

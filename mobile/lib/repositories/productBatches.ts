@@ -10,15 +10,19 @@ export interface ProductBatch {
   lastUsedAt: string;
 }
 
-export interface BatchUsage {
-  id: string;
-  clientId: string;
-  /** Null while sync has not delivered the client. */
-  clientName: string | null;
-  phone: string | null;
+interface BatchUsage {
   date: string;
   quantity: number;
   unit: ProductUnit;
+}
+
+export interface BatchClient {
+  id: string;
+  /** Null while sync has not delivered the client. */
+  name: string | null;
+  phone: string | null;
+  /** Latest first. */
+  usages: BatchUsage[];
 }
 
 /** A recall must find "GL-2291" also where it was typed as "gl 2291". */
@@ -42,13 +46,12 @@ export function listProductBatches(database: Database, productId: string): Promi
   );
 }
 
-/** Latest first. */
-export function listBatchUsages(database: Database, productId: string, batchId: string): Promise<BatchUsage[]> {
-  return database.getAll(
+/** The client who received the batch most recently comes first. */
+export async function listBatchClients(database: Database, productId: string, batchId: string): Promise<BatchClient[]> {
+  const rows = await database.getAll<Omit<BatchClient, 'usages'> & BatchUsage>(
     `SELECT
-       usage.id,
-       report.clientId,
-       client.name AS clientName,
+       report.clientId AS id,
+       client.name,
        client.phone,
        report.date,
        usage.quantity,
@@ -61,4 +64,11 @@ export function listBatchUsages(database: Database, productId: string, batchId: 
      ORDER BY report.date DESC`,
     [productId, batchId],
   );
+
+  const clientsById = new Map<string, BatchClient>();
+  for (const { id, name, phone, ...usage } of rows) {
+    const laterUsages = clientsById.get(id)?.usages ?? [];
+    clientsById.set(id, { id, name, phone, usages: [...laterUsages, usage] });
+  }
+  return [...clientsById.values()];
 }

@@ -11,7 +11,7 @@ import { useProcedureCatalog } from '../../../hooks/useCatalog';
 import { useClientHistory } from '../../../hooks/useClientHistory';
 import { useClientPhotos } from '../../../hooks/usePhotos';
 import { formatItemNames } from '../../../lib/domain/catalog';
-import { buildGalleryRows } from '../../../lib/domain/clientGallery';
+import { buildGalleryRows, GALLERY_COLUMN_COUNT } from '../../../lib/domain/clientGallery';
 import { formatLongDate } from '../../../lib/domain/dates';
 import type { ScreenProps } from '../../navigation/stack';
 
@@ -56,6 +56,8 @@ export function ClientGalleryScreen({ route, navigation }: ScreenProps<'ClientGa
               )}
               <PhotoRow
                 photos={photos}
+                columnCount={GALLERY_COLUMN_COUNT}
+                isLarge
                 onOpenPhoto={(photoId) => navigation.navigate('PhotoViewer', { clientId, photoId })}
               />
             </>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MessageDraft } from '../../../components/clients/clientListActions';
 import { MessageSheet } from '../../../components/clients/MessageSheet';
-import { BatchUsageRow } from '../../../components/library/BatchUsageRow';
+import { BatchClientRow } from '../../../components/library/BatchClientRow';
 import { CardList } from '../../../components/ui/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconTile } from '../../../components/ui/IconTile';
@@ -12,7 +12,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SectionHeader } from '../../../components/ui/SectionHeader';
 import { StackHeader } from '../../../components/ui/StackHeader';
 import { SummaryStrip } from '../../../components/ui/SummaryStrip';
-import { useBatchUsages } from '../../../hooks/useProductBatches';
+import { useBatchClients } from '../../../hooks/useProductBatches';
 import { useRecord } from '../../../hooks/useRecords';
 import { describeProduct, formatBatchName, formatItemName } from '../../../lib/domain/catalog';
 import { spacing } from '../../../lib/theme/tokens';
@@ -21,17 +21,17 @@ import type { ScreenProps } from '../../navigation/stack';
 export function BatchClientsScreen({ route, navigation }: ScreenProps<'BatchClients'>): ReactNode {
   const { productId, batchId, batch } = route.params;
   const productQuery = useRecord('product', productId);
-  const usagesQuery = useBatchUsages(productId, batchId);
+  const clientsQuery = useBatchClients(productId, batchId);
   const [messageDraft, setMessageDraft] = useState<MessageDraft | null>(null);
   const product = productQuery.data;
-  const usages = usagesQuery.data;
+  const clients = clientsQuery.data;
 
   return (
     <Screen>
       <StackHeader title={formatBatchName(batch)} />
-      {product && usages ? (
+      {product && clients ? (
         <CardList
-          items={usages}
+          items={clients}
           ListHeaderComponent={
             <View style={styles.header}>
               <Row
@@ -41,8 +41,8 @@ export function BatchClientsScreen({ route, navigation }: ScreenProps<'BatchClie
               />
               <SummaryStrip
                 items={[
-                  { label: 'Clients', value: String(new Set(usages.map((usage) => usage.clientId)).size) },
-                  { label: 'Times used', value: String(usages.length) },
+                  { label: 'Clients', value: String(clients.length) },
+                  { label: 'Times used', value: String(clients.flatMap((client) => client.usages).length) },
                 ]}
               />
               <SectionHeader title="Who received it" />
@@ -56,16 +56,16 @@ export function BatchClientsScreen({ route, navigation }: ScreenProps<'BatchClie
               message="No visit report lists this batch any more."
             />
           }
-          renderRow={(usage) => (
-            <BatchUsageRow
-              usage={usage}
+          renderRow={(client) => (
+            <BatchClientRow
+              client={client}
               onOpenClient={(clientId) => navigation.navigate('ClientCard', { clientId })}
               onComposeMessage={setMessageDraft}
             />
           )}
         />
       ) : (
-        <QueryFallback queries={[productQuery, usagesQuery]} />
+        <QueryFallback queries={[productQuery, clientsQuery]} />
       )}
       {messageDraft && <MessageSheet {...messageDraft} onClose={() => setMessageDraft(null)} />}
     </Screen>

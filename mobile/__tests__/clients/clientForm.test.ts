@@ -1,0 +1,29 @@
+import { buildClientInput, clientFormSchema } from '../../lib/forms/clientForm';
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ decimalSeparator: '.' }] }));
+
+function parseInput(overrides) {
+  return clientFormSchema.safeParse({ ...buildClientInput(null), name: 'Anna', ...overrides });
+}
+
+test('requires only the name', () => {
+  expect(parseInput({}).data).toEqual({
+    name: 'Anna',
+    phone: null,
+    birthDate: null,
+    skinType: null,
+    allergies: '',
+    contraindications: '',
+    notes: '',
+  });
+});
+
+test.each([
+  [{ name: '  ' }, 'Enter a name'],
+  [{ name: 'a'.repeat(101) }, 'Use at most 100 characters'],
+  [{ phone: 'none' }, 'Enter a phone number, or leave this empty'],
+  [{ birthDate: '2999-01-01' }, 'Choose a date between 1900 and today'],
+  [{ birthDate: '1604-07-09' }, 'Choose a date between 1900 and today'],
+])('rejects %j', (overrides, expectedMessage) => {
+  expect(parseInput(overrides).error.issues).toMatchObject([{ message: expectedMessage }]);
+});

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../contexts/SettingsContext';
+import { formatFullDate } from '../../lib/domain/dates';
+import { formatUnit, joinDetails } from '../../lib/domain/labels';
+import type { BatchClient } from '../../lib/repositories/productBatches';
+import type { MessageDraft } from '../clients/clientListActions';
+import { ContactButtons } from '../clients/ContactButtons';
+import { Row } from '../ui/Row';
+import { RowWithActions } from '../ui/RowWithActions';
+
+interface BatchClientRowProps {
+  client: BatchClient;
+  onOpenClient(clientId: string): void;
+  onComposeMessage(draft: MessageDraft): void;
+}
+
+export function BatchClientRow({ client, onOpenClient, onComposeMessage }: BatchClientRowProps): ReactNode {
+  const { formatDecimal } = useFormatters();
+  const name = client.name ?? 'Not downloaded yet';
+  const usageLines = client.usages.map(({ date, quantity, unit }) =>
+    joinDetails(formatFullDate(new Date(date)), `${formatDecimal(quantity)} ${formatUnit(unit, quantity)}`),
+  );
+  return (
+    <RowWithActions actions={<ContactButtons name={name} phone={client.phone} onComposeMessage={onComposeMessage} />}>
+      <Row title={name} subtitle={usageLines.join('\n')} maxLineCount={0} onPress={() => onOpenClient(client.id)} />
+    </RowWithActions>
+  );
+}
