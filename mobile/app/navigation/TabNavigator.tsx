@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { TabBar } from '../../components/navigation/TabBar';
 import { ErrorBoundary } from '../../components/ui/ErrorBoundary';
+import { useClientSummaries } from '../../hooks/useClientSummaries';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { ClientsScreen } from '../screens/clients/ClientsScreen';
 import { FinanceScreen } from '../screens/finance/FinanceScreen';
@@ -11,6 +12,9 @@ import type { TabParamList } from './stack';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  // Keeps the query cached, so that the Clients tab and the booking form open without waiting for it.
+  useClientSummaries();
+
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
