@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorState } from '../components/ui/ErrorState';
@@ -25,9 +25,7 @@ export function AccountRouter({ initialState }: { initialState?: InitialState })
         initialState={initialState}
         theme={{ ...DefaultTheme, dark: themeName === 'dark', colors: navigationColors }}
       >
-        <BottomSheetModalProvider>
-          {setup.stage === 'firstRun' ? <FirstRunScreen /> : <RootNavigator />}
-        </BottomSheetModalProvider>
+        <PortalProvider>{setup.stage === 'firstRun' ? <FirstRunScreen /> : <RootNavigator />}</PortalProvider>
       </NavigationContainer>
     </SettingsProvider>
   );

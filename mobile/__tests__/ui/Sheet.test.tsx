@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { AppProviders } from '../../app/AppProviders';
 import { Sheet } from '../../components/ui/Sheet';
@@ -9,11 +9,11 @@ function renderSheet({ hasUnsavedChanges }) {
   const controller = { isClosing: false, closeSheet: jest.fn(), onClosed: jest.fn() };
   render(
     <AppProviders adapters={createTestAdapters()}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Sheet controller={controller} title="Editor" hasUnsavedChanges={hasUnsavedChanges}>
           <TextField label="Name" />
         </Sheet>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </AppProviders>,
   );
   return controller;

@@ -1,5 +1,6 @@
-import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,16 +43,21 @@ export function Sheet({
   const { isClosing, closeSheet, onClosed } = controller;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
+  const sheetRef = useRef<BottomSheet>(null);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) closeSheet();
   }
 
+  useEffect(() => Keyboard.dismiss(), []);
+
+  const notifyClosed = useEffectEvent(onClosed);
   useEffect(() => {
-    Keyboard.dismiss();
-    if (isClosing) modalRef.current?.dismiss();
-    else modalRef.current?.present();
+    if (!isClosing) return;
+    sheetRef.current?.forceClose();
+    // The library does not call onClose when the window is resized during the animation.
+    const timer = setTimeout(notifyClosed, ANIMATION_DURATION_MS);
+    return () => clearTimeout(timer);
   }, [isClosing]);
 
   useBackHandler(requestClose);
@@ -65,35 +71,38 @@ export function Sheet({
   );
 
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // The defaults would merge the whole sheet into one element for screen readers.
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      topInset={insets.top + spacing.md}
-      snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
-      enableDynamicSizing={size === 'content'}
-      enablePanDownToClose={!hasUnsavedChanges}
-      keyboardBehavior="interactive"
-      keyboardBlurBehavior="restore"
-      android_keyboardInputMode="adjustPan"
-      animationConfigs={ANIMATION_CONFIG}
-      handleComponent={null}
-      backgroundComponent={null}
-      backdropComponent={({ animatedIndex }) => <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />}
-      style={styles.sheet}
-      onDismiss={onClosed}
-    >
-      <IsInSheetContext value>
-        {size === 'full' ? (
-          content
-        ) : (
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+    <Portal>
+      <BottomSheet
+        ref={sheetRef}
+        // The defaults would merge the whole sheet into one element for screen readers.
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        topInset={insets.top + spacing.md}
+        snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
+        enableDynamicSizing={size === 'content'}
+        enablePanDownToClose={!hasUnsavedChanges}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        android_keyboardInputMode="adjustPan"
+        animationConfigs={ANIMATION_CONFIG}
+        handleComponent={null}
+        backgroundComponent={null}
+        backdropComponent={({ animatedIndex }) => (
+          <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />
         )}
-      </IsInSheetContext>
-    </BottomSheetModal>
+        style={styles.sheet}
+        onClose={isClosing ? undefined : onClosed}
+      >
+        <IsInSheetContext value>
+          {size === 'full' ? (
+            content
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+          )}
+        </IsInSheetContext>
+      </BottomSheet>
+    </Portal>
   );
 }
 
