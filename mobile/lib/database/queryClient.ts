@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type Query } from '@tanstack/react-query';
 import type { RootDatabase } from './database';
 import type { TableName } from './recordTables';
 
@@ -20,16 +20,28 @@ export function createQueryClient(): QueryClient {
 
 /** Reruns the queries that read a table after each commit to it. Returns the function that unsubscribes. */
 export function invalidateQueriesOnCommit(database: RootDatabase, queryClient: QueryClient): () => void {
-  return database.subscribeToCommits((changedTables) => {
-    const affectedQueries = queryClient.getQueryCache().findAll({
-      predicate: (query) => query.meta?.tables.some((tableName) => changedTables.has(tableName)) ?? false,
-    });
-    for (const query of affectedQueries) {
+  const deferredQueries = new Set<Query>();
+
+  function invalidateQuery(query: Query): void {
+    if (query.state.fetchStatus === 'fetching') {
+      // The current run may have read before the commit. Cancelling it would starve the query during a download.
+      if (deferredQueries.has(query)) return;
+      deferredQueries.add(query);
+      void Promise.allSettled([query.fetch()]).then(() => {
+        deferredQueries.delete(query);
+        invalidateQuery(query);
+      });
+    } else if (query.getObserversCount() === 0) {
       // A stale result must not become the initial values of a form that opens later.
-      if (query.getObserversCount() === 0) queryClient.getQueryCache().remove(query);
-      // Invalidation alone does not restart a query's first fetch, which may have read before the commit.
-      else if (query.state.data === undefined) void query.cancel({ revert: true });
+      queryClient.getQueryCache().remove(query);
+    } else {
+      void queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true });
     }
-    void queryClient.invalidateQueries({ predicate: (query) => affectedQueries.includes(query) });
+  }
+
+  return database.subscribeToCommits((changedTables) => {
+    for (const query of queryClient.getQueryCache().getAll()) {
+      if (query.meta?.tables.some((tableName) => changedTables.has(tableName))) invalidateQuery(query);
+    }
   });
 }
