@@ -15,14 +15,13 @@ interface IncomeChartProps {
   period: Period;
   /** In date order. */
   dailyIncome: DailyIncome[];
-  today: string;
 }
 
-export function IncomeChart({ period, dailyIncome, today }: IncomeChartProps): ReactNode {
+export function IncomeChart({ period, dailyIncome }: IncomeChartProps): ReactNode {
   const { formatMoney } = useFormatters();
   const { weekStartsOn } = useDeviceLocale();
   const [preferredGranularity, setPreferredGranularity] = useState<string>('day');
-  const [pressedDate, setPressedDate] = useState(today);
+  const [pressedDate, setPressedDate] = useState('');
 
   const granularities = listGranularities(period);
   const granularity = granularities.find((candidate) => candidate === preferredGranularity) ?? granularities[0];

@@ -5,7 +5,7 @@ import { SummaryStrip } from '../ui/SummaryStrip';
 import { BreakdownSection } from './BreakdownSection';
 import { ProfitCard } from './ProfitCard';
 
-export function OverviewSections({ overview, today }: { overview: FinanceOverview; today: string }): ReactNode {
+export function OverviewSections({ overview }: { overview: FinanceOverview }): ReactNode {
   const { formatMoney } = useFormatters();
   const { summary } = overview;
   const visitFigures = [
@@ -14,7 +14,7 @@ export function OverviewSections({ overview, today }: { overview: FinanceOvervie
   ];
   return (
     <>
-      <ProfitCard overview={overview} today={today} />
+      <ProfitCard overview={overview} />
       {summary.paidVisitCount > 0 && <SummaryStrip items={visitFigures} />}
       <BreakdownSection title="By procedure" entries={summary.incomeByProcedure} total={summary.income} color="link" />
       <BreakdownSection

@@ -4,7 +4,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { useSheet } from '../../hooks/useSheet';
 import { formatFullDate, parseCalendarDate } from '../../lib/domain/dates';
 import { createPeriod, getMonthPeriod, shiftPeriod, type Period } from '../../lib/domain/period';
-import { periodSchema } from '../../lib/forms/periodSchema';
+import { periodFormSchema } from '../../lib/forms/periodForm';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -41,7 +41,11 @@ export function PeriodSheet({ period, today, onChange, onClose }: PeriodSheetPro
     sheet.closeSheet();
   }
 
-  const { form, submitForm } = useEditorForm({ schema: periodSchema, defaultValues: period, saveValues: selectPeriod });
+  const { form, submitForm } = useEditorForm({
+    schema: periodFormSchema,
+    defaultValues: period,
+    saveValues: selectPeriod,
+  });
 
   return (
     <Sheet controller={sheet} title="Period" footer={<Button label="Show this range" onPress={submitForm} />}>

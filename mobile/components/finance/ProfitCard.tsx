@@ -7,7 +7,7 @@ import { Figure } from './Figure';
 import { IncomeChart } from './IncomeChart';
 import { ProfitChangeBadge } from './ProfitChangeBadge';
 
-export function ProfitCard({ overview, today }: { overview: FinanceOverview; today: string }): ReactNode {
+export function ProfitCard({ overview }: { overview: FinanceOverview }): ReactNode {
   const { summary, profitChange } = overview;
   return (
     <Card style={styles.card}>
@@ -20,7 +20,7 @@ export function ProfitCard({ overview, today }: { overview: FinanceOverview; tod
         <Figure label="Expenses" amount={summary.expenses} color="danger" />
         <Figure label="Products used" amount={summary.productCost} color="secondaryText" />
       </View>
-      {summary.income > 0 && <IncomeChart period={summary.period} dailyIncome={summary.dailyIncome} today={today} />}
+      {summary.income > 0 && <IncomeChart period={summary.period} dailyIncome={summary.dailyIncome} />}
     </Card>
   );
 }
@@ -28,5 +28,5 @@ export function ProfitCard({ overview, today }: { overview: FinanceOverview; tod
 const styles = StyleSheet.create({
   card: { gap: spacing.md },
   figures: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
-  headline: { alignItems: 'center' },
+  headline: { alignItems: 'flex-start' },
 });

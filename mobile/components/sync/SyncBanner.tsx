@@ -24,11 +24,12 @@ export function SyncBanner(): ReactNode {
     );
   }
   if (!progress) return null;
+  const { title, text } = describeProgress(progress);
   return (
     <Banner
       color="info"
       icon={`cloud-${progress.direction}-outline`}
-      messages={[describeProgress(progress)]}
+      messages={[{ title: `${title}.`, text: `${text}.` }]}
       style={styles.banner}
     />
   );

@@ -1,12 +1,9 @@
-import type { RecordFields, Transaction } from '../../types/records';
 import { groupItems } from '../../utils/collections';
 import type { Database } from '../database/database';
-import { createRecord, editRecords, updateRecord } from '../database/writeRecords';
+import { editRecords } from '../database/writeRecords';
 import type { TransactionListItem, TransactionType } from '../domain/finance';
 import type { Period } from '../domain/period';
 import { reconcileVisitRecords } from './reconcileVisitRecords';
-
-export type TransactionInput = Omit<RecordFields<'transaction'>, 'reportId'>;
 
 export interface TransactionFilter {
   type?: TransactionType;
@@ -54,16 +51,6 @@ export async function listCategorySuggestions(database: Database, type: Transact
   const categories = [...rows.map((row) => row.category), ...DEFAULT_CATEGORIES[type]];
   const spellingGroups = groupItems(categories, (category) => category.toLowerCase());
   return [...spellingGroups.values()].flatMap((spellings) => spellings.slice(0, 1));
-}
-
-/** Creates a manual transaction, or edits `initialTransaction`. */
-export async function saveTransaction(
-  database: Database,
-  input: TransactionInput,
-  initialTransaction: Transaction | null,
-): Promise<void> {
-  if (initialTransaction) await updateRecord(database, 'transaction', initialTransaction.id, input, initialTransaction);
-  else await createRecord(database, 'transaction', { ...input, reportId: null });
 }
 
 /** Deletes or restores the payment of a deleted report. Its transaction has the report's id. */

@@ -23,13 +23,13 @@ export function describeProgress({ completedCount, totalCount }: SyncProgress): 
 export function getBackupHeadline(backup: BackupStatus, { progress, failure }: SyncStatus): BackupHeadline {
   if (progress) return { state: 'transferring', title: describeProgress(progress).title };
   if (backup.failedItems.length > 0) {
-    return { state: 'failed', title: `${formatCount(backup.failedItems.length, 'item')} couldn’t be backed up` };
+    return { state: 'failed', title: `${formatCount(backup.failedItems.length, 'item')} not backed up` };
   }
   const waitingCount = countWaitingItems(backup);
   if (waitingCount > 0) {
     return {
       state: failure ? 'interrupted' : 'transferring',
-      title: `${formatCount(waitingCount, 'change')} not backed up yet`,
+      title: `${formatCount(waitingCount, 'change')} waiting`,
     };
   }
   if (failure) return { state: 'interrupted', title: FAILURE_TITLES[failure] };

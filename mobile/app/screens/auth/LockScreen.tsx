@@ -11,7 +11,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactNode {
 
   return (
     <View style={StyleSheet.absoluteFill}>
-      <AuthLayout title="Your practice is locked" message="Confirm that it’s you to continue where you left off.">
+      <AuthLayout title="Your practice is locked" message="Confirm that it’s you to continue.">
         <Button label="Unlock" icon="lock-open-outline" onPress={onUnlock} />
       </AuthLayout>
     </View>

@@ -12,7 +12,7 @@ import { TabScreen } from '../../../components/navigation/TabScreen';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useStartOfToday } from '../../../hooks/useStartOfToday';
 import { useFinanceOverview, useTransactions } from '../../../hooks/useFinance';
 import { convertToCalendarDate } from '../../../lib/domain/dates';
 import type { TransactionListItem, TransactionType } from '../../../lib/domain/finance';
@@ -25,9 +25,9 @@ const EMPTY_TITLES = { all: 'No transactions', income: 'No income', expense: 'No
 
 export function FinanceScreen(): ReactNode {
   const navigation = useNavigation();
-  const currentTime = useCurrentTime();
-  const today = convertToCalendarDate(currentTime);
-  const [period, setPeriod] = useState(() => getMonthPeriod(currentTime));
+  const startOfToday = useStartOfToday();
+  const today = convertToCalendarDate(startOfToday);
+  const [period, setPeriod] = useState(() => getMonthPeriod(startOfToday));
   const [type, setType] = useState<TransactionType>();
   const [limit, setLimit] = useState(INITIAL_ROW_LIMIT);
   const [openSheet, setOpenSheet] = useState<'period' | 'export' | null>(null);
@@ -75,7 +75,7 @@ export function FinanceScreen(): ReactNode {
           onEndReached={loadMoreTransactions}
           header={
             <View style={styles.header}>
-              <OverviewSections overview={overview} today={today} />
+              <OverviewSections overview={overview} />
               {(transactions.length > 0 || type !== undefined) && (
                 <TransactionTypeFilter type={type} onChange={setType} />
               )}

@@ -7,7 +7,7 @@ function isWithinLengthLimit(period: Period): boolean {
   return differenceInYears(end, start) < MAX_PERIOD_YEAR_COUNT;
 }
 
-export const periodSchema = z
+export const periodFormSchema = z
   .object({ startDate: z.string(), endDate: z.string() })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],

@@ -1,0 +1,60 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { convertToCalendarDate } from '../../lib/domain/dates';
+import { deleteRecords } from '../../lib/repositories/deletion';
+import { renderScreen } from '../support/renderScreen';
+import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
+
+const today = convertToCalendarDate(new Date());
+
+let database;
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+});
+
+test('a loss is a negative profit', async () => {
+  await insertRecord(database, 'transaction', { type: 'income', amount: 20, date: today });
+  await insertRecord(database, 'transaction', { type: 'expense', amount: 120, date: today });
+
+  await renderScreen(database, 'Finance');
+
+  expect(await screen.findByLabelText('Profit: −€100.00')).toBeOnTheScreen();
+});
+
+test('a kept payment offers deletion instead of the editor', async () => {
+  const { clientId } = await insertCompletedVisit(database, { incomeDate: today });
+  await deleteRecords(database, 'client', [clientId], { isIncomeRetained: true });
+  await renderScreen(database, 'Finance');
+
+  await pressButton(/Services/);
+  await pressButton('Delete payment');
+
+  expect(await screen.findByLabelText('Income: €0.00')).toBeOnTheScreen();
+});
+
+test('the PDF omits client names by default', async () => {
+  await insertCompletedVisit(database, { amountPaid: 130, incomeDate: today });
+  const { adapters } = await renderScreen(database, 'Finance');
+
+  await pressButton('Export');
+  await pressButton('Share PDF');
+
+  const [, markup] = adapters.sharing.sharePdf.mock.calls[0];
+  expect(markup).toContain('+€130.00');
+  expect(markup).not.toContain('Anna');
+});
+
+test.each([
+  ['0', 'Enter more than 0'],
+  ['1.005', 'Use at most 2 decimal places'],
+  ['10000000000', 'Enter less than 10,000,000,000'],
+])('the amount "%s" shows "%s"', async (amountText, expectedMessage) => {
+  await renderScreen(database, 'TransactionEditor', {});
+
+  await userEvent.paste(await screen.findByLabelText('Amount'), amountText);
+  await pressButton('Save transaction');
+
+  expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+});
