@@ -4,6 +4,7 @@ import type { SheetController } from '../../hooks/useSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 import { SheetScrollView } from '../ui/SheetScrollView';
+import { BlockTimeButton } from './BlockTimeButton';
 import { BookingClientField } from './BookingClientField';
 import { BookingFooter } from './BookingFooter';
 import { BookingProceduresField } from './BookingProceduresField';
@@ -16,7 +17,7 @@ interface AppointmentFormSheetProps extends AppointmentFormOptions {
 }
 
 export function AppointmentFormSheet({ sheet, ...options }: AppointmentFormSheetProps): ReactNode {
-  const { appointment, catalog } = options;
+  const { appointment, prefill, catalog } = options;
   const { form, hasUnsavedChanges, isSaving, submitForm, selectProcedures, markFieldEdited } =
     useAppointmentForm(options);
 
@@ -42,6 +43,7 @@ export function AppointmentFormSheet({ sheet, ...options }: AppointmentFormSheet
           multiline
         />
         {!appointment && <RecurrenceFields form={form} />}
+        {prefill.start && <BlockTimeButton form={form} onSaved={sheet.closeSheet} />}
       </SheetScrollView>
     </Sheet>
   );

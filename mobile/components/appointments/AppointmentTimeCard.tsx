@@ -29,8 +29,9 @@ export function AppointmentTimeCard({ appointment }: { appointment: Appointment 
         {formatTimeRange(start, end)}
       </Text>
       <Text variant="caption" color="secondaryText">
-        {joinDetails(`${durationMin} min`, seriesId !== null && 'Part of a series', note)}
+        {joinDetails(`${durationMin} min`, seriesId !== null && 'Part of a series')}
       </Text>
+      {note !== '' && <Text style={styles.note}>{note}</Text>}
     </Card>
   );
 }
@@ -39,4 +40,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.xxs },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginBottom: spacing.xxs },
   date: { flex: 1 },
+  note: { marginTop: spacing.xs },
 });

@@ -25,6 +25,7 @@ export function NewClientFields({ form, onSelectClient, onCancel }: NewClientFie
         icon="person-outline"
         autoFocus={name === ''}
         autoCapitalize="words"
+        autoComplete="off"
         autoCorrect={false}
         returnKeyType="next"
         submitBehavior="submit"
@@ -37,6 +38,7 @@ export function NewClientFields({ form, onSelectClient, onCancel }: NewClientFie
         icon="call-outline"
         placeholder="Optional"
         inputMode="tel"
+        autoComplete="off"
       />
       <DuplicateClientNotice name={name} phone={phone} actionLabel="Choose" onSelect={onSelectClient} />
     </>

@@ -47,6 +47,8 @@ export function GridPage(props: GridPageProps): ReactNode {
         {days.map((day, dayIndex) => (
           <SlotColumn key={dayIndex} day={day} metrics={metrics} onPressSlot={onPressSlot} />
         ))}
+        {/* Behind the blocks: across a name it would read as a cancellation. */}
+        <CurrentTimeLine days={days} metrics={metrics} />
         {blocks.map(({ appointment, position, frame }) => (
           <AppointmentBlock
             key={`${position.dayIndex}:${appointment.id}`}
@@ -59,7 +61,6 @@ export function GridPage(props: GridPageProps): ReactNode {
             onPress={onPressAppointment}
           />
         ))}
-        <CurrentTimeLine days={days} metrics={metrics} />
         {draggedBlock && <DraggedBlock block={draggedBlock} drag={drag} metrics={metrics} scroll={scroll} />}
       </View>
     </GestureDetector>

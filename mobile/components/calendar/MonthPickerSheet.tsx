@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePager } from '../../hooks/usePager';
 import { useSheet } from '../../hooks/useSheet';
-import { formatCount } from '../../lib/domain/labels';
 import { spacing } from '../../lib/theme/tokens';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -14,7 +13,7 @@ import { MonthGrid } from './MonthGrid';
 import { Pager } from './Pager';
 
 /** The usual intervals between a client's visits. */
-const SHORTCUT_WEEK_COUNTS = [1, 2, 3, 4, 6];
+const SHORTCUT_WEEK_COUNTS = [2, 4, 6];
 
 interface MonthPickerSheetProps {
   selectedDay: Date;
@@ -57,13 +56,9 @@ export function MonthPickerSheet({ selectedDay, today, onSelectDay, onClose }: M
         )}
       />
       <ChipGroup>
-        <Chip icon="today-outline" label="Today" onPress={() => selectDay(today)} />
+        <Chip label="Today" onPress={() => selectDay(today)} />
         {SHORTCUT_WEEK_COUNTS.map((weekCount) => (
-          <Chip
-            key={weekCount}
-            label={`In ${formatCount(weekCount, 'week')}`}
-            onPress={() => selectDay(addWeeks(today, weekCount))}
-          />
+          <Chip key={weekCount} label={`+${weekCount} weeks`} onPress={() => selectDay(addWeeks(today, weekCount))} />
         ))}
       </ChipGroup>
     </Sheet>

@@ -7,10 +7,8 @@ import { STATUS_APPEARANCE } from '../appointments/statusAppearance';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const MIN_INITIAL_WIDTH = 14;
+const MIN_INITIAL_WIDTH = 13;
 const MIN_WORD_WIDTH = 32;
-/** Wider than any narrow block, which therefore clips the text: an ellipsis would leave room for two letters. */
-const LINE_WIDTH = 200;
 
 interface NarrowBlockContentProps {
   appointment: AppointmentSummary;
@@ -32,11 +30,11 @@ export function NarrowBlockContent({ appointment, procedureNames, width, height 
 
   return (
     <>
-      <Text variant="smallBold" numberOfLines={1} style={[styles.line, status === 'cancelled' && styles.cancelledName]}>
+      <Text variant="smallBold" numberOfLines={1} style={status === 'cancelled' && styles.cancelledName}>
         {fitsWords ? getFirstName(clientName) : initial}
       </Text>
       {showsProcedures && (
-        <Text variant="small" color="secondaryText" numberOfLines={1} style={styles.line}>
+        <Text variant="small" color="secondaryText" numberOfLines={1}>
           {procedureNames}
         </Text>
       )}
@@ -46,6 +44,5 @@ export function NarrowBlockContent({ appointment, procedureNames, width, height 
 }
 
 const styles = StyleSheet.create({
-  line: { width: LINE_WIDTH, maxWidth: LINE_WIDTH },
   cancelledName: { textDecorationLine: 'line-through' },
 });

@@ -27,12 +27,15 @@ export function Pager({ controller, width, renderPage }: PagerProps): ReactNode 
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onStart(() => {
+      'worklet';
       scheduleOnRN(setIsSwiping, true);
     })
     .onChange(({ changeX }) => {
+      'worklet';
       position.set(clamp(position.get() - changeX / width, targetIndex.get() - 1, targetIndex.get() + 1));
     })
     .onEnd(({ translationX, velocityX }, isReleased) => {
+      'worklet';
       const projectedPages = -(translationX + velocityX * PROJECTION_SECONDS) / width;
       if (isReleased && Math.abs(projectedPages) > TURN_THRESHOLD_FRACTION) {
         targetIndex.set(targetIndex.get() + Math.sign(projectedPages));

@@ -26,7 +26,7 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
   const { firstDay, isTodayVisible, metrics, pager, scrollRequest, onPressSlot, onPressAppointment } = props;
   const styles = useStyles();
   const scroll = useGridScroll(firstDay, metrics, scrollRequest);
-  const { scrollViewRef, measureViewport } = scroll;
+  const { scrollViewRef, trackScroll, measureViewport } = scroll;
   const [isDragging, setIsDragging] = useState(false);
 
   return (
@@ -34,6 +34,7 @@ export function TimeGrid(props: TimeGridProps): ReactNode {
       ref={scrollViewRef}
       scrollEnabled={!isDragging}
       showsVerticalScrollIndicator={false}
+      onScroll={trackScroll}
       onLayout={measureViewport}
       style={styles.grid}
       contentContainerStyle={styles.content}

@@ -7,7 +7,7 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 const MIN_TWO_LINE_HEIGHT = 44;
-const MIN_THREE_LINE_HEIGHT = 62;
+const MIN_THREE_LINE_HEIGHT = 64;
 
 interface WideBlockContentProps {
   appointment: AppointmentSummary;
@@ -47,7 +47,7 @@ export function WideBlockContent(props: WideBlockContentProps): ReactNode {
       </View>
       {!isSingleLine && procedures}
       {height >= MIN_THREE_LINE_HEIGHT && (
-        <Text variant="small" color={color} numberOfLines={1} isTabular>
+        <Text variant="caption" color={color} numberOfLines={1} isTabular>
           {timeRange}
         </Text>
       )}

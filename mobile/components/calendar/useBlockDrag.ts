@@ -78,11 +78,13 @@ export function useBlockDrag({ days, blocks, metrics, onDraggingChange }: BlockD
     .activateAfterLongPress(LONG_PRESS_MS)
     .maxPointers(1)
     .onTouchesDown(({ allTouches: [touch], numberOfTouches }, stateManager) => {
+      'worklet';
       if (!touch || numberOfTouches > 1) return;
       touchedBlock.set(findDraggableBlock(blocks, touch));
       if (!touchedBlock.get()) stateManager.fail();
     })
     .onStart(({ y }) => {
+      'worklet';
       const block = touchedBlock.get();
       if (!block) return;
       distance.set({ x: 0, y: 0 });
@@ -90,9 +92,11 @@ export function useBlockDrag({ days, blocks, metrics, onDraggingChange }: BlockD
       scheduleOnRN(pickUpBlock, block);
     })
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       distance.set({ x: distance.get().x + changeX, y: distance.get().y + changeY });
     })
     .onEnd((_event, isReleased) => {
+      'worklet';
       const block = touchedBlock.get();
       if (!block) return;
       grabY.set(null);

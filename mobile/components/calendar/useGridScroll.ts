@@ -1,7 +1,14 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import type Animated from 'react-native-reanimated';
-import { useAnimatedRef, useScrollOffset, type AnimatedRef, type SharedValue } from 'react-native-reanimated';
+import {
+  useAnimatedRef,
+  useAnimatedScrollHandler,
+  useSharedValue,
+  type AnimatedRef,
+  type ScrollHandlerProcessed,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSettings } from '../../contexts/SettingsContext';
 import { useWeekSchedule } from '../../hooks/useSchedule';
 import { listDays } from '../../lib/domain/calendarDays';
@@ -23,6 +30,7 @@ export interface GridScroll {
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
   viewportHeight: number;
+  trackScroll: ScrollHandlerProcessed;
   measureViewport(event: LayoutChangeEvent): void;
 }
 
@@ -31,7 +39,8 @@ export function useGridScroll(firstDay: Date, metrics: GridMetrics, request: Scr
   const settings = useSettings();
   const { data: schedule } = useWeekSchedule(firstDay);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const scrollOffset = useScrollOffset(scrollViewRef);
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
   const [viewportHeight, setViewportHeight] = useState(0);
   const handledRequestRef = useRef<ScrollRequest>(null);
 
@@ -61,6 +70,7 @@ export function useGridScroll(firstDay: Date, metrics: GridMetrics, request: Scr
     scrollViewRef,
     scrollOffset,
     viewportHeight,
+    trackScroll,
     measureViewport: (event) => setViewportHeight(event.nativeEvent.layout.height),
   };
 }

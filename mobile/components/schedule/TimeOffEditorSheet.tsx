@@ -4,6 +4,7 @@ import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useDeleteWithUndo } from '../../hooks/useRecords';
 import { useSheet } from '../../hooks/useSheet';
+import { getTimeOffInterval, type TimeInterval } from '../../lib/domain/intervals';
 import { buildTimeOffInput, timeOffFormSchema } from '../../lib/forms/timeOffForm';
 import { saveTimeOff } from '../../lib/repositories/timeOff';
 import type { TimeOff } from '../../types/records';
@@ -17,18 +18,24 @@ import { TimeOffPeriodFields } from './TimeOffPeriodFields';
 interface TimeOffEditorSheetProps {
   /** Omitted for new time off. */
   timeOff?: TimeOff;
+  /** The period of new time off. Defaults to the whole of today. */
+  initialInterval?: TimeInterval;
+  onSaved?(): void;
   onClose(): void;
 }
 
-export function TimeOffEditorSheet({ timeOff, onClose }: TimeOffEditorSheetProps): ReactNode {
+export function TimeOffEditorSheet({ timeOff, initialInterval, onSaved, onClose }: TimeOffEditorSheetProps): ReactNode {
   const { database } = useSession();
   const sheet = useSheet(onClose);
   const deleteWithUndo = useDeleteWithUndo();
   const { form, hasUnsavedChanges, isSaving, submitForm } = useEditorForm({
     schema: timeOffFormSchema,
-    defaultValues: buildTimeOffInput(timeOff),
+    defaultValues: buildTimeOffInput(timeOff ? getTimeOffInterval(timeOff) : initialInterval, timeOff?.note),
     saveValues: (values) => saveTimeOff(database, values, timeOff),
-    onSaved: sheet.closeSheet,
+    onSaved() {
+      sheet.closeSheet();
+      onSaved?.();
+    },
   });
   const [deleteTimeOff] = useAsyncHandler(async (id: string) => {
     await deleteWithUndo({ recordType: 'timeOff', ids: [id], message: 'Time off deleted' });

@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import type { TimeOff } from '../../types/records';
 import { convertToCalendarDate, convertToTimeOfDay, parseCalendarDate, setTimeOfDay } from '../domain/dates';
-import { getDaysInterval, getTimeOffInterval, type TimeInterval } from '../domain/intervals';
+import { getDaysInterval, type TimeInterval } from '../domain/intervals';
 import { getLastDay, isAllDayInterval } from '../domain/timeOff';
 import { textSchema } from './fieldSchemas';
 
@@ -34,15 +33,16 @@ export const timeOffFormSchema = z
   })
   .transform(({ period, note }) => ({ start: period.start.toISOString(), end: period.end.toISOString(), note }));
 
-/** New time off covers the whole of today. */
-export function buildTimeOffInput(timeOff: TimeOff | undefined): z.input<typeof timeOffFormSchema> {
-  const interval = timeOff ? getTimeOffInterval(timeOff) : getDaysInterval(new Date());
+export function buildTimeOffInput(
+  interval: TimeInterval = getDaysInterval(new Date()),
+  note = '',
+): z.input<typeof timeOffFormSchema> {
   const { start, end } = interval;
   const isAllDay = isAllDayInterval(interval);
   const times = isAllDay ? DEFAULT_TIMES : { startTime: convertToTimeOfDay(start), endTime: convertToTimeOfDay(end) };
   const endDate = convertToCalendarDate(isAllDay ? getLastDay(interval) : end);
   return {
     period: { isAllDay, startDate: convertToCalendarDate(start), endDate, ...times },
-    note: timeOff?.note ?? '',
+    note,
   };
 }
