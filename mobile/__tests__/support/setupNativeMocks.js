@@ -2,6 +2,10 @@
 const nodeTimers = require('node:timers');
 require('react-native-gesture-handler/jestSetup');
 
+// React Native sets this at startup. Without it, React Navigation updates its listeners one effect late, and an
+// editor asks to discard the changes that it has just saved.
+globalThis.navigator = { product: 'ReactNative' };
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
