@@ -1,4 +1,4 @@
-import { buildGalleryRows } from '../../lib/domain/clientGallery';
+import { buildGalleryRows, groupPhotosByReport } from '../../lib/domain/clientGallery';
 
 test('splits the photos of a visit into rows of two', () => {
   const photos = Array.from({ length: 3 }, () => ({ reportId: 'march', kind: 'before' }));
@@ -20,7 +20,7 @@ test('omits a visit without photos', () => {
 test('orders the photos of a visit as before, after, other', () => {
   const photos = ['other', 'after', 'before'].map((kind) => ({ reportId: 'march', kind }));
 
-  const [row] = buildGalleryRows([{ id: 'march' }], photos);
+  const visitPhotos = groupPhotosByReport(photos).get('march');
 
-  expect(row.photos.map((photo) => photo.kind)).toEqual(['before', 'after', 'other']);
+  expect(visitPhotos.map((photo) => photo.kind)).toEqual(['before', 'after', 'other']);
 });
