@@ -23,6 +23,8 @@ export async function openDatabase(
 ): Promise<RootDatabase> {
   try {
     await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000; PRAGMA foreign_keys = ON');
+    // In KiB. The default of 2 MB is smaller than one index of a large practice.
+    await connection.executeScript('PRAGMA cache_size = -32768');
     await migrateSchema(connection, migrations);
   } catch (error) {
     // Closing rolls back the incomplete migration.

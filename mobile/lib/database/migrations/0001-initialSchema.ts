@@ -87,7 +87,7 @@ CREATE TABLE visitReports (
   incomeDate TEXT,
   isIncomeRetained INTEGER NOT NULL
 );
-CREATE INDEX visitReportsByClient ON visitReports (clientId, deletedAt, date);
+CREATE INDEX visitReportsByClient ON visitReports (clientId, deletedAt, date, procedureIds);
 CREATE INDEX visitReportsByAppointment ON visitReports (appointmentId, deletedAt);
 CREATE INDEX visitReportsByDate ON visitReports (date);
 CREATE INDEX visitReportsBySyncState ON visitReports (syncState);
