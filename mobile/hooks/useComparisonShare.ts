@@ -11,6 +11,9 @@ import { useDatabaseAction } from './useDatabaseAction';
 /** The recipient sees the file name, so it does not identify the client. */
 const SHARED_FILE = { fileName: 'before-after.jpg', mimeType: 'image/jpeg' };
 
+/** iOS does not present the share sheet while the consent dialog is still being dismissed. */
+const DIALOG_DISMISSAL_MS = 500;
+
 /** Shares the pixels of `imageRef`. Without a recorded consent it first asks whether the client agreed. */
 export function useComparisonShare(imageRef: RefObject<View | null>): AsyncHandler<[client: Client]> {
   const { viewCapture, sharing } = useAdapters();
@@ -26,6 +29,7 @@ export function useComparisonShare(imageRef: RefObject<View | null>): AsyncHandl
       });
       if (!hasConsent) return;
       await saveConsent(client.id, true);
+      await new Promise((resolve) => setTimeout(resolve, DIALOG_DISMISSAL_MS));
     }
     await sharing.shareTemporaryFile(SHARED_FILE, await viewCapture.captureJpeg(imageRef));
   }

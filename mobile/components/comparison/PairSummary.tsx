@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { formatPairInterval, type ComparisonSide, type PhotoPair } from '../../lib/domain/comparison';
 import { formatFullDate } from '../../lib/domain/dates';
 import { PHOTO_KIND_LABELS } from '../../lib/domain/labels';
@@ -9,6 +10,8 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const NARROW_SCREEN_MAX_WIDTH = 350;
+
 interface PairSummaryProps {
   pair: PhotoPair;
   /** The side that the photo strip replaces. */
@@ -18,6 +21,7 @@ interface PairSummaryProps {
 
 export function PairSummary({ pair, activeSide, onChangeSide }: PairSummaryProps): ReactNode {
   const styles = useStyles();
+  const isNarrowScreen = useWindowDimensions().width <= NARROW_SCREEN_MAX_WIDTH;
 
   function renderSide(side: ComparisonSide): ReactNode {
     const isActive = side === activeSide;
@@ -34,7 +38,7 @@ export function PairSummary({ pair, activeSide, onChangeSide }: PairSummaryProps
         <Text variant="overline" color={isActive ? 'link' : 'mutedText'}>
           {PHOTO_KIND_LABELS[side]}
         </Text>
-        <Text variant="bodyBold">{date}</Text>
+        <Text variant={isNarrowScreen ? 'captionBold' : 'bodyBold'}>{date}</Text>
       </Touchable>
     );
   }

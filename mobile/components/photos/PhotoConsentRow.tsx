@@ -14,7 +14,7 @@ export function PhotoConsentRow({ client }: { client: Client }): ReactNode {
     const isConfirmed = await requestConfirmation({
       title: 'Withdraw consent?',
       message: 'You’ll be asked again before the next share. Images you already shared stay where you sent them.',
-      confirmLabel: 'Withdraw',
+      confirmLabel: 'Yes, withdraw',
       isDestructive: true,
     });
     if (isConfirmed) await saveConsent(client.id, false);

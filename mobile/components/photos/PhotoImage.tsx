@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { usePhotoUri } from '../../hooks/usePhotoUri';
 import type { PhotoSize } from '../../lib/api/accountApi';
 import type { PhotoSource } from '../../lib/sync/resolvePhotoUri';
-import { spacing } from '../../lib/theme/tokens';
 import { createStyleHook } from '../../lib/theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -23,7 +22,8 @@ export function PhotoImage({ photo, size, onLoad, ...imageProps }: PhotoImagePro
   const styles = useStyles();
   const { data: requestedUri, isPending, isError } = usePhotoUri(photo, size);
   const { data: thumbnailUri } = usePhotoUri(photo, 'thumbnail');
-  const uri = requestedUri ?? thumbnailUri;
+  // An original serves as both sizes, so loading it as the thumbnail would skip `onLoad`.
+  const uri = requestedUri ?? (photo.localUri ? null : thumbnailUri);
 
   if (uri) {
     // The file is already local; a disk cache would keep a copy outside the account's directory.
@@ -56,7 +56,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xs,
     backgroundColor: colors.inputBackground,
   },
 }));

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { getZoneKey } from '../../lib/domain/photos';
 import { spacing } from '../../lib/theme/tokens';
@@ -26,13 +26,14 @@ export function ZoneChips({ zones, emptyLabel, value, onChange }: ZoneChipsProps
       contentContainerStyle={styles.chips}
     >
       {[...zones, null].map((zone) => (
-        <Chip
-          key={getZoneKey(zone)}
-          role="radio"
-          label={zone ?? emptyLabel}
-          isSelected={getZoneKey(zone) === getZoneKey(value)}
-          onPress={() => onChange(zone)}
-        />
+        <View key={getZoneKey(zone)} style={styles.chip}>
+          <Chip
+            role="radio"
+            label={zone ?? emptyLabel}
+            isSelected={getZoneKey(zone) === getZoneKey(value)}
+            onPress={() => onChange(zone)}
+          />
+        </View>
       ))}
     </ScrollView>
   );
@@ -40,5 +41,6 @@ export function ZoneChips({ zones, emptyLabel, value, onChange }: ZoneChipsProps
 
 const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -spacing.xs },
+  chip: { maxWidth: 180 },
   chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
 });

@@ -65,7 +65,13 @@ export function ReportEditor(props: ReportEditorProps): ReactNode {
   return (
     <Screen>
       <StackHeader title={isNewReport ? 'Visit report' : 'Edit report'}>
-        {hasChanges && <IconButton icon="trash-outline" label="Discard draft" onPress={requestDiscard} />}
+        {hasChanges && (
+          <IconButton
+            icon={isNewReport ? 'trash-outline' : 'arrow-undo-outline'}
+            label="Discard draft"
+            onPress={requestDiscard}
+          />
+        )}
       </StackHeader>
       <FormLayout footer={footer}>
         <VisitHeader

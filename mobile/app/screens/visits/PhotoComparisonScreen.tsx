@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { PairDownloadBanner } from '../../../components/comparison/PairDownloadBanner';
 import { PairPicker } from '../../../components/comparison/PairPicker';
 import { PairSummary } from '../../../components/comparison/PairSummary';
 import { SideBySideComparison } from '../../../components/comparison/SideBySideComparison';
@@ -89,6 +90,7 @@ export function PhotoComparisonScreen({ navigation, route }: ScreenProps<'PhotoC
       </StackHeader>
       <ScrollContent>
         <SegmentedControl label="View" options={MODE_LABELS} value={mode} onChange={(nextMode) => setMode(nextMode)} />
+        <PairDownloadBanner pair={pair} />
         <MeasuredArea style={styles.area}>{(size) => <Comparison pair={pair} size={size} />}</MeasuredArea>
         <PairSummary pair={pair} activeSide={activeSide} onChangeSide={setActiveSide} />
         {zones.length > 0 && <ZoneChips zones={zones} emptyLabel="All zones" value={zone} onChange={selectZone} />}

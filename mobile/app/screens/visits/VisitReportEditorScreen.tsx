@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../../components/ui/EmptyState';
+import { UnavailableRecordScreen } from '../../../components/editor/UnavailableRecordScreen';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Screen } from '../../../components/ui/Screen';
 import { StackHeader } from '../../../components/ui/StackHeader';
@@ -20,19 +20,12 @@ export function VisitReportEditorScreen({ navigation, route }: ScreenProps<'Visi
   const client = clientQuery.data;
   const draft = draftQuery.data;
 
-  if (!client || !draft || !photosQuery.data || !proceduresQuery.data || !productsQuery.data) {
+  if (!client) return <UnavailableRecordScreen noun="client" query={clientQuery} />;
+  if (!draft || !photosQuery.data || !proceduresQuery.data || !productsQuery.data) {
     return (
       <Screen>
         <StackHeader title="Visit report" />
-        {client === null ? (
-          <EmptyState
-            icon="cloud-download-outline"
-            title="Client not downloaded yet"
-            message="Connect to the internet. The report opens once this client reaches this phone."
-          />
-        ) : (
-          <QueryFallback queries={[clientQuery, draftQuery, photosQuery, proceduresQuery, productsQuery]} />
-        )}
+        <QueryFallback queries={[clientQuery, draftQuery, photosQuery, proceduresQuery, productsQuery]} />
       </Screen>
     );
   }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
+import { UnavailableRecordScreen } from '../../../components/editor/UnavailableRecordScreen';
 import { UploadFailureBanner } from '../../../components/photos/UploadFailureBanner';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
-import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';
 import { QueryFallback } from '../../../components/ui/QueryFallback';
 import { Screen } from '../../../components/ui/Screen';
@@ -26,6 +26,7 @@ import type { ScreenProps } from '../../navigation/stack';
 export function VisitReportScreen({ navigation, route }: ScreenProps<'VisitReport'>): ReactNode {
   const { reportId } = route.params;
   const { formatMoney } = useFormatters();
+  const reportQuery = useRecord('visitReport', reportId);
   const visitQuery = useVisit(reportId);
   const visit = visitQuery.data;
   const clientQuery = useRecord('client', visit?.report.clientId);
@@ -33,25 +34,17 @@ export function VisitReportScreen({ navigation, route }: ScreenProps<'VisitRepor
   const productsQuery = useProductCatalog();
   const hasDraft = useHasReportDraft(reportId);
   const deleteWithUndo = useDeleteWithUndo();
-  const [deleteReport] = useAsyncHandler(async () => {
-    await deleteWithUndo({ recordType: 'visitReport', ids: [reportId], message: 'Report deleted' });
+  const [deleteReport] = useAsyncHandler(() => {
     navigation.goBack();
+    return deleteWithUndo({ recordType: 'visitReport', ids: [reportId], message: 'Report deleted' });
   });
 
+  if (visit === null) return <UnavailableRecordScreen noun="report" query={reportQuery} />;
   if (!visit || clientQuery.data === undefined || !proceduresQuery.data || !productsQuery.data) {
     return (
       <Screen>
         <StackHeader title="Visit report" />
-        {visit === null ? (
-          <EmptyState
-            icon="document-text-outline"
-            title="Report not found"
-            message="It was deleted, or hasn’t reached this phone yet."
-            action={{ label: 'Go back', onPress: navigation.goBack }}
-          />
-        ) : (
-          <QueryFallback queries={[visitQuery, clientQuery, proceduresQuery, productsQuery]} />
-        )}
+        <QueryFallback queries={[visitQuery, clientQuery, proceduresQuery, productsQuery]} />
       </Screen>
     );
   }
