@@ -43,6 +43,30 @@ describe('openReportDraft', () => {
     expect((await openReportDraft(database, { clientId })).values.notes).toBe('Walk-in');
   });
 
+  test('follows an appointment that was moved and repriced since the draft began', async () => {
+    const draft = await openAppointmentDraft(database);
+    await changeNotes(draft, 'Redness');
+    const start = '2027-04-02T10:00:00.000Z';
+    await updateRecord(database, 'appointment', draft.appointmentId, { start, price: 180 });
+
+    const { values } = await openReportDraft(database, draft);
+
+    expect(values).toMatchObject({ notes: 'Redness', date: start, amountPaid: 180 });
+  });
+
+  test.each([
+    ['filled in', (usage) => [{ ...usage, quantity: 2 }]],
+    ['removed', () => []],
+  ])('does not prefill a product again that was %s', async (_description, changeUsage) => {
+    const product = await insertRecord(database, 'product');
+    const procedure = await insertRecord(database, 'procedure', { productIds: [product.id] });
+    const openedDraft = await openAppointmentDraft(database, { procedureIds: [procedure.id] });
+    const usages = openedDraft.values.usages.flatMap(changeUsage);
+    await updateDraft(database, openedDraft, (draft) => ({ ...draft, values: { ...draft.values, usages } }));
+
+    expect((await openReportDraft(database, openedDraft)).values.usages).toEqual(usages);
+  });
+
   test('includes what another device saved since the draft began', async () => {
     const { id: reportId, clientId } = await insertCompletedVisit(database, { amountPaid: 130 });
     await changeNotes(await openReportDraft(database, { clientId, reportId }), 'Local edit');

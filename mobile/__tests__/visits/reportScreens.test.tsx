@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteRecords } from '../../lib/repositories/deletion';
 import { findDraft, setPickerTarget } from '../../lib/repositories/reportDrafts';
 import { findVisit } from '../../lib/repositories/visitReports';
@@ -80,7 +80,7 @@ describe('the report editor', () => {
     await insertPeel();
     await renderEditor({ clientId: (await insertRecord(database, 'client')).id });
     const priceInput = screen.getByLabelText('Price paid');
-    await act(async () => fireEvent.changeText(priceInput, enteredPrice));
+    fireEvent.changeText(priceInput, enteredPrice);
 
     await pressControl('Add procedure');
     await pressControl(/Glycolic peel/, 'checkbox');
@@ -126,7 +126,7 @@ describe('the report editor', () => {
     await pressControl('Gallery');
     await pressControl('Save report');
 
-    await act(async () => finishEncoding({ uri: 'file:///cache/slow.jpg', width: 3, height: 4 }));
+    finishEncoding({ uri: 'file:///cache/slow.jpg', width: 3, height: 4 });
 
     await screen.findByText('Book next visit');
     expect((await findVisit(database, reportId)).photos).toHaveLength(1);
@@ -218,7 +218,7 @@ describe('a saved report', () => {
     const { id: reportId } = await insertCompletedVisit(database);
     await renderScreen(database, 'VisitReport', { reportId });
 
-    await act(() => deleteRecords(database, 'visitReport', [reportId]));
+    await deleteRecords(database, 'visitReport', [reportId]);
 
     expect(await screen.findByText('This report was deleted')).toBeOnTheScreen();
   });

@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
   fireEvent.press(control);
   // A sheet presents itself in the next animation frame.
-  await act(() => new Promise(requestAnimationFrame));
+  await waitFor(() => new Promise(requestAnimationFrame));
 }
 
 /** The test renderer has no layout, so this gives the photo area a phone-sized one. */

@@ -1,6 +1,6 @@
 import type { Database } from '../database/database';
 import { findRecord } from '../database/recordRows';
-import { applyProcedureChange, type ReportDraft, type ReportValues } from '../domain/reportDraft';
+import { applyProcedureChange, type DraftUsage, type ReportDraft, type ReportValues } from '../domain/reportDraft';
 import { getProcedureCatalog, getProductCatalog } from './catalog';
 import { findDraft, listClientDrafts, storeDraft } from './reportDrafts';
 import { extractReportValues, mergeReportValues } from './reportValues';
@@ -46,13 +46,22 @@ function buildEditDraft(visit: Visit): ReportDraft {
   return { reportId, clientId, appointmentId, isNewReport: false, initialValues: values, values, ...UNCHANGED_STATE };
 }
 
-/** Brings what another device saved meanwhile into the draft, so that the editor shows what Save will produce. */
-async function rebaseDraft(database: Database, draft: ReportDraft, visit: Visit): Promise<ReportDraft> {
-  const savedValues = extractReportValues(visit);
-  const values = mergeReportValues(draft.initialValues, draft.values, savedValues);
-  const rebasedDraft = { ...draft, isNewReport: false, initialValues: savedValues, values };
+/** Reapplies the draft's changes to `initialValues`, so that the editor shows what Save will produce. */
+async function rebaseDraft(database: Database, draft: ReportDraft, initialValues: ReportValues): Promise<ReportDraft> {
+  const values = mergeReportValues(draft.initialValues, draft.values, initialValues);
+  const rebasedDraft = { ...draft, initialValues, values };
   await storeDraft(database, rebasedDraft);
   return rebasedDraft;
+}
+
+/** The appointment may have been moved or edited since the draft began. No product of the draft is added again. */
+async function getCurrentPrefill(database: Database, draft: ReportDraft): Promise<ReportValues> {
+  const { values } = await buildNewDraft(database, draft.clientId, draft.reportId);
+  const usages = values.usages.flatMap((usage) => {
+    const hasSameProduct = ({ productId }: DraftUsage): boolean => productId === usage.productId;
+    return draft.initialValues.usages.find(hasSameProduct) ?? (draft.values.usages.some(hasSameProduct) ? [] : usage);
+  });
+  return { ...values, usages };
 }
 
 async function getWalkInReportId(database: Database, clientId: string): Promise<string> {
@@ -68,7 +77,9 @@ export function openReportDraft(database: Database, target: ReportTarget): Promi
     const reportId = target.reportId ?? target.appointmentId ?? (await getWalkInReportId(database, target.clientId));
     const draft = await findDraft(database, reportId);
     const visit = await findVisit(database, reportId);
-    if (!visit) return draft ?? buildNewDraft(database, target.clientId, reportId);
-    return draft ? rebaseDraft(database, draft, visit) : buildEditDraft(visit);
+    if (!draft) return visit ? buildEditDraft(visit) : buildNewDraft(database, target.clientId, reportId);
+    if (visit) return rebaseDraft(database, { ...draft, isNewReport: false }, extractReportValues(visit));
+    const isPrefilled = draft.isNewReport && draft.appointmentId !== null;
+    return isPrefilled ? rebaseDraft(database, draft, await getCurrentPrefill(database, draft)) : draft;
   });
 }
