@@ -3,7 +3,7 @@ import { useRecord } from '../../hooks/useRecords';
 import type { LocalRecord } from '../../types/records';
 import { UnavailableRecordScreen } from './UnavailableRecordScreen';
 
-type EditableType = 'client' | 'procedure' | 'product';
+type EditableType = 'client' | 'procedure' | 'product' | 'transaction';
 
 interface InitialRecordLoaderProps<Type extends EditableType> {
   recordType: Type;
