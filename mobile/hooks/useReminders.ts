@@ -10,12 +10,12 @@ import { listScheduledAppointments } from '../lib/repositories/schedule';
 import type { Appointment } from '../types/records';
 import { useAsyncHandler } from './useAsyncHandler';
 import { useProcedureCatalog } from './useCatalog';
-import { useCurrentTime } from './useCurrentTime';
 import { useDatabaseAction } from './useDatabaseAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useToday } from './useToday';
 
 export function useTomorrowAppointments(): UseQueryResult<AppointmentSummary[]> {
-  const tomorrow = getDaysInterval(addDays(useCurrentTime(), 1));
+  const tomorrow = getDaysInterval(addDays(useToday(), 1));
   return useDatabaseQuery({
     queryKey: ['scheduledAppointments', tomorrow],
     tables: ['appointments', 'clients'],

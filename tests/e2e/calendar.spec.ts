@@ -87,6 +87,15 @@ test('the slot of a cancelled appointment can be tapped', async ({ page, account
   await expect(page.getByLabel('Start', { exact: true })).toHaveValue('10:00');
 });
 
+test('a 5-minute appointment can be opened with a thumb', async ({ page, account, openApp }) => {
+  await account.pushRecords([anna, buildApiRecord('appointment', { ...appointmentFields, durationMin: 5 })]);
+  await openApp();
+
+  await getBlock(page, 'Anna Petrova, 10:00 – 10:05').tap({ position: { x: 100, y: 28 } });
+
+  await expect(getButton(page, 'Start visit report')).toBeVisible();
+});
+
 test.describe('in New York, six days before the clocks go back', () => {
   test.use({ timezoneId: 'America/New_York', locale: 'en-US', deviceTime: new Date('2027-11-01T08:30:00-04:00') });
 

@@ -39,6 +39,12 @@ describe('calendar', () => {
     expect(await screen.findByText('No appointments — tap a slot to book')).toBeOnTheScreen();
   });
 
+  test('the first and last slots of the day can be booked', async () => {
+    await renderScreen(database, 'Calendar');
+
+    expect(await screen.findAllByLabelText(/^Book (00:00|23:30)$/)).toHaveLength(2);
+  });
+
   test('selecting a day shows its summary', async () => {
     await insertAppointmentOn(19);
     await renderScreen(database, 'Calendar');

@@ -4,13 +4,13 @@ import type { SheetController } from '../../hooks/useSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
 import { SheetScrollView } from '../ui/SheetScrollView';
-import { BlockTimeButton } from './BlockTimeButton';
 import { BookingClientField } from './BookingClientField';
 import { BookingFooter } from './BookingFooter';
 import { BookingProceduresField } from './BookingProceduresField';
 import { BookingTimeFields } from './BookingTimeFields';
 import { ConflictBanner } from './ConflictBanner';
 import { RecurrenceFields } from './RecurrenceFields';
+import { TakeTimeOffButton } from './TakeTimeOffButton';
 
 interface AppointmentFormSheetProps extends AppointmentFormOptions {
   sheet: SheetController;
@@ -43,7 +43,7 @@ export function AppointmentFormSheet({ sheet, ...options }: AppointmentFormSheet
           multiline
         />
         {!appointment && <RecurrenceFields form={form} />}
-        {prefill.start && <BlockTimeButton form={form} onSaved={sheet.closeSheet} />}
+        {prefill.start && <TakeTimeOffButton form={form} onSaved={sheet.closeSheet} />}
       </SheetScrollView>
     </Sheet>
   );

@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDeviceLocale } from '../../contexts/DeviceLocaleContext';
 import { useFormatters } from '../../contexts/SettingsContext';
 import { STATUS_LABELS } from '../../lib/domain/appointmentStatus';
 import { formatLongDate } from '../../lib/domain/dates';
@@ -13,8 +14,14 @@ import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { STATUS_APPEARANCE } from './statusAppearance';
 
+/** On a narrower screen, "10:00 AM – 11:15 AM" would wrap at the title size. */
+const MIN_12_HOUR_TITLE_WIDTH = 375;
+
 export function AppointmentTimeCard({ appointment }: { appointment: Appointment }): ReactNode {
   const { formatTimeRange } = useFormatters();
+  const { uses24HourClock } = useDeviceLocale();
+  const { width } = useWindowDimensions();
+  const fitsTitleSize = uses24HourClock || width >= MIN_12_HOUR_TITLE_WIDTH;
   const { status, durationMin, seriesId, note } = appointment;
   const { start, end } = getAppointmentInterval(appointment);
   return (
@@ -25,7 +32,7 @@ export function AppointmentTimeCard({ appointment }: { appointment: Appointment 
         </Text>
         <Badge label={STATUS_LABELS[status]} {...STATUS_APPEARANCE[status]} />
       </View>
-      <Text variant="title" isTabular>
+      <Text variant={fitsTitleSize ? 'title' : 'heading'} isTabular>
         {formatTimeRange(start, end)}
       </Text>
       <Text variant="caption" color="secondaryText">

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useProcedureCatalog } from '../../hooks/useCatalog';
@@ -32,11 +32,11 @@ interface GridPageProps {
 
 export function GridPage(props: GridPageProps): ReactNode {
   const { firstDate, metrics, scroll, onPressSlot, onPressAppointment, onDraggingChange } = props;
-  const firstDay = parseCalendarDate(firstDate);
-  const schedule = useWeekSchedule(firstDay).data ?? EMPTY_SCHEDULE;
+  const schedule = useWeekSchedule(parseCalendarDate(firstDate)).data ?? EMPTY_SCHEDULE;
   const { data: catalog } = useProcedureCatalog();
   const currentTime = useCurrentTime();
-  const days = listDays(firstDay, metrics.dayCount);
+  // The compiler would recompute it together with `blocks`, and so render every slot again when the schedule loads.
+  const days = useMemo(() => listDays(parseCalendarDate(firstDate), metrics.dayCount), [firstDate, metrics.dayCount]);
   const blocks = listBlocks(schedule, days, metrics);
   const { gesture, draggedBlock, drag } = useBlockDrag({ days, blocks, metrics, onDraggingChange });
 

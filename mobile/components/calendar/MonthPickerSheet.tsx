@@ -16,14 +16,17 @@ import { Pager } from './Pager';
 const SHORTCUT_WEEK_COUNTS = [2, 4, 6];
 
 interface MonthPickerSheetProps {
-  selectedDay: Date;
+  initialDay: Date;
   today: Date;
   onSelectDay(day: Date): void;
   onClose(): void;
 }
 
-export function MonthPickerSheet({ selectedDay, today, onSelectDay, onClose }: MonthPickerSheetProps): ReactNode {
+export function MonthPickerSheet({ initialDay, today, onSelectDay, onClose }: MonthPickerSheetProps): ReactNode {
   const sheet = useSheet(onClose);
+  const { closeSheet } = sheet;
+  // Fixed while open, so that the 42 days do not render again in the frame that shows the chosen date.
+  const [selectedDay] = useState(initialDay);
   const { width } = useWindowDimensions();
   const [month, setMonth] = useState(() => startOfMonth(selectedDay));
   const shiftMonth = (monthOffset: number): void => setMonth((currentMonth) => addMonths(currentMonth, monthOffset));
@@ -31,7 +34,7 @@ export function MonthPickerSheet({ selectedDay, today, onSelectDay, onClose }: M
 
   function selectDay(day: Date): void {
     onSelectDay(day);
-    sheet.closeSheet();
+    closeSheet();
   }
 
   return (

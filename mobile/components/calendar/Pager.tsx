@@ -16,20 +16,16 @@ const SETTLE_ANIMATION = { duration: ANIMATION_DURATION_MS, easing: Easing.out(E
 interface PagerProps {
   controller: PagerController;
   width: number;
-  /** `pageOffset` is 0 for the current page. Its neighbours, -1 and 1, are mounted only during a swipe. */
+  /** `pageOffset` is 0 for the current page. Another page is mounted only while a swipe reveals it. */
   renderPage(pageOffset: number): ReactNode;
 }
 
 export function Pager({ controller, width, renderPage }: PagerProps): ReactNode {
-  const { pageIndex, position, targetIndex, isSwiping, setIsSwiping, turnPage } = controller;
+  const { pageIndex, mountedIndexes, position, targetIndex, turnPage } = controller;
 
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
-    .onStart(() => {
-      'worklet';
-      scheduleOnRN(setIsSwiping, true);
-    })
     .onChange(({ changeX }) => {
       'worklet';
       position.set(clamp(position.get() - changeX / width, targetIndex.get() - 1, targetIndex.get() + 1));
@@ -41,25 +37,15 @@ export function Pager({ controller, width, renderPage }: PagerProps): ReactNode 
         targetIndex.set(targetIndex.get() + Math.sign(projectedPages));
         scheduleOnRN(turnPage, Math.sign(projectedPages));
       }
-      position.set(
-        withTiming(targetIndex.get(), SETTLE_ANIMATION, (isFinished) => {
-          if (isFinished) scheduleOnRN(setIsSwiping, false);
-        }),
-      );
+      position.set(withTiming(targetIndex.get(), SETTLE_ANIMATION));
     });
 
   return (
     <GestureDetector gesture={swipeGesture} touchAction="pan-y">
       <View style={[styles.pager, { width }]}>
-        {(isSwiping ? [-1, 0, 1] : [0]).map((pageOffset) => (
-          <PagerPage
-            key={pageIndex + pageOffset}
-            index={pageIndex + pageOffset}
-            position={position}
-            width={width}
-            isCurrent={pageOffset === 0}
-          >
-            {renderPage(pageOffset)}
+        {mountedIndexes.map((index) => (
+          <PagerPage key={index} index={index} position={position} width={width} isCurrent={index === pageIndex}>
+            {renderPage(index - pageIndex)}
           </PagerPage>
         ))}
       </View>

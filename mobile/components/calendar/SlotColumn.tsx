@@ -1,57 +1,23 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { useFormatters, useSettings } from '../../contexts/SettingsContext';
-import { formatWeekdayDate } from '../../lib/domain/dates';
-import {
-  getFirstSlotMinute,
-  getMinuteRange,
-  listSlotMinutes,
-  MINUTES_PER_DAY,
-  roundDownToSlot,
-  setMinuteOfDay,
-} from '../../lib/domain/slots';
-import { getWorkingInterval } from '../../lib/domain/workingHours';
-import { applyOpacity } from '../../lib/theme/colors';
-import { radii } from '../../lib/theme/tokens';
-import { createStyleHook } from '../../lib/theme/useTheme';
-import type { PracticeSettings } from '../../types/records';
-import { getVerticalFrame, type Frame, type GridMetrics } from './gridMetrics';
-
-/** Keeps the highlight from flashing at the start of a scroll. */
-const PRESS_DELAY_MS = 60;
-
-interface SlotColumnProps {
-  day: Date;
-  metrics: GridMetrics;
-  onPressSlot(start: Date): void;
-}
-
-/** At most two buttons an hour in the day view, and one per working hour in the week view. */
-function listButtonMinutes(day: Date, settings: PracticeSettings, isWeekView: boolean): number[] {
-  if (!isWeekView) {
-    const wholeDay = { startMinute: getFirstSlotMinute(settings, day), endMinute: MINUTES_PER_DAY };
-    return listSlotMinutes(wholeDay, settings.slotMinutes, 30);
-  }
-  const workingInterval = getWorkingInterval(settings, day);
-  return workingInterval ? listSlotMinutes(getMinuteRange(workingInterval, day), settings.slotMinutes, 60) : [];
-}
+import { useSettings } from '../../contexts/SettingsContext';
+import { roundDownToSlot, setMinuteOfDay } from '../../lib/domain/slots';
+import { getSlotFrame, SLOT_PRESS_DELAY_MS, useSlotStyles } from './slotAppearance';
+import { SlotButtons, type DaySlotsProps } from './SlotButtons';
 
 /**
  * The tappable slots of one day. A week can have 2,016 slots, so one surface resolves a touch from its position, and
  * only some slots are also named buttons, for screen readers.
  */
-export function SlotColumn({ day, metrics, onPressSlot }: SlotColumnProps): ReactNode {
-  const styles = useStyles();
+export function SlotColumn(props: DaySlotsProps): ReactNode {
+  const { day, metrics, onPressSlot } = props;
+  const slotStyles = useSlotStyles();
   const settings = useSettings();
-  const { formatTime } = useFormatters();
+  // The buttons are invisible, so they render after the new day has painted. Until then the surface takes all touches.
+  const buttonProps = useDeferredValue<DaySlotsProps | null>(props, null);
   // A quick tap reports press-in and press before the next render, so the press cannot read the state.
   const touchedMinuteRef = useRef(0);
   const [highlightedMinute, setHighlightedMinute] = useState<number | null>(null);
-  const labelPrefix = metrics.isWeekView ? `Book ${formatWeekdayDate(day)} at` : 'Book';
-
-  function getSlotFrame(startMinute: number): Pick<Frame, 'top' | 'height'> {
-    return getVerticalFrame({ startMinute, endMinute: startMinute + settings.slotMinutes }, metrics);
-  }
 
   function highlightTouchedSlot({ nativeEvent }: GestureResponderEvent): void {
     touchedMinuteRef.current = roundDownToSlot(nativeEvent.locationY / metrics.minuteHeight, settings, day);
@@ -60,32 +26,29 @@ export function SlotColumn({ day, metrics, onPressSlot }: SlotColumnProps): Reac
 
   return (
     <View style={styles.column}>
-      {highlightedMinute !== null && <View style={[styles.slot, styles.pressed, getSlotFrame(highlightedMinute)]} />}
+      {highlightedMinute !== null && (
+        <View
+          style={[slotStyles.slot, slotStyles.pressed, getSlotFrame(highlightedMinute, settings.slotMinutes, metrics)]}
+        />
+      )}
       <Pressable
         accessible={false}
         tabIndex={-1}
-        unstable_pressDelay={PRESS_DELAY_MS}
+        unstable_pressDelay={SLOT_PRESS_DELAY_MS}
         onPressIn={highlightTouchedSlot}
         onPressOut={() => setHighlightedMinute(null)}
         onPress={() => onPressSlot(setMinuteOfDay(day, touchedMinuteRef.current))}
         style={StyleSheet.absoluteFill}
       />
-      {listButtonMinutes(day, settings, metrics.isWeekView).map((minute) => (
-        <Pressable
-          key={minute}
-          role="button"
-          aria-label={`${labelPrefix} ${formatTime(setMinuteOfDay(day, minute))}`}
-          unstable_pressDelay={PRESS_DELAY_MS}
-          onPress={() => onPressSlot(setMinuteOfDay(day, minute))}
-          style={({ pressed }) => [styles.slot, pressed && styles.pressed, getSlotFrame(minute)]}
-        />
-      ))}
+      <View style={buttonProps === props ? styles.buttons : styles.staleButtons}>
+        {buttonProps && <SlotButtons {...buttonProps} />}
+      </View>
     </View>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const styles = StyleSheet.create({
   column: { flex: 1 },
-  slot: { position: 'absolute', left: 0, right: 0 },
-  pressed: { borderRadius: radii.small, backgroundColor: applyOpacity(colors.primary, 0.25) },
-}));
+  buttons: { flex: 1, pointerEvents: 'box-none' },
+  staleButtons: { flex: 1, pointerEvents: 'none' },
+});

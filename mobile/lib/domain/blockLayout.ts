@@ -17,7 +17,7 @@ interface Lane {
   width: number;
 }
 
-export type BlockLayout = BlockRange & Lane;
+type BlockLayout = BlockRange & Lane;
 
 function getBlockRange(appointment: AppointmentSummary, day: Date): BlockRange {
   const range = getMinuteRange(getAppointmentInterval(appointment), day);

@@ -6,7 +6,7 @@ import { sumAmounts } from './money';
 const SUGGESTED_PROCEDURE_COUNT = 5;
 const DEFAULT_REPEAT_INTERVAL_DAYS = 28;
 
-export interface Recurrence {
+interface Recurrence {
   intervalWeeks: number;
   /** Includes the first appointment. */
   occurrenceCount: number;

@@ -48,7 +48,7 @@ export function selectDaySchedule(schedule: Schedule, day: Date): Schedule {
   };
 }
 
-export interface DaySummary {
+interface DaySummary {
   visitCount: number;
   bookedMinutes: number;
   expectedIncome: number;

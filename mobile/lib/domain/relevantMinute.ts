@@ -1,7 +1,7 @@
 import { isSameDay } from 'date-fns';
 import type { PracticeSettings } from '../../types/records';
 import { parseTimeOfDay } from './dates';
-import { getAppointmentInterval } from './intervals';
+import { getAppointmentInterval, type TimeInterval } from './intervals';
 import type { AppointmentSummary } from './schedule';
 import { getMinuteOfDay, getMinuteRange, type MinuteRange } from './slots';
 import { getWorkingInterval } from './workingHours';
@@ -18,8 +18,8 @@ interface CalendarViewport {
 }
 
 /** The working hours of `day`, and the appointments that start on it. */
-function listActiveRanges(day: Date, { appointments, settings }: CalendarViewport): MinuteRange[] {
-  const intervals = appointments.map(getAppointmentInterval).filter(({ start }) => isSameDay(start, day));
+function listActiveRanges(day: Date, appointmentIntervals: TimeInterval[], settings: PracticeSettings): MinuteRange[] {
+  const intervals = appointmentIntervals.filter(({ start }) => isSameDay(start, day));
   return intervals.concat(getWorkingInterval(settings, day) ?? []).map((interval) => getMinuteRange(interval, day));
 }
 
@@ -28,8 +28,9 @@ function listActiveRanges(day: Date, { appointments, settings }: CalendarViewpor
  * follows the current time, until the end of the last working hour or appointment is in view.
  */
 export function getRelevantMinute(viewport: CalendarViewport): number {
-  const { days, visibleMinutes, settings, currentTime } = viewport;
-  const ranges = days.flatMap((day) => listActiveRanges(day, viewport));
+  const { days, visibleMinutes, appointments, settings, currentTime } = viewport;
+  const appointmentIntervals = appointments.map(getAppointmentInterval);
+  const ranges = days.flatMap((day) => listActiveRanges(day, appointmentIntervals, settings));
   if (ranges.length === 0) return getMinuteOfDay(parseTimeOfDay(settings.workStart));
 
   const firstMinute = Math.min(...ranges.map(({ startMinute }) => startMinute));

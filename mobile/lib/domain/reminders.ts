@@ -7,7 +7,7 @@ export const REMINDER_PLACEHOLDERS = ['{first name}', '{full name}', '{date}', '
 
 const PLACEHOLDER_PATTERN = /\{[^{}]*\}/g;
 
-export interface ReminderDetails {
+interface ReminderDetails {
   clientName: string;
   start: Date;
   procedureNames: string[];

@@ -19,6 +19,6 @@ export interface Schedule {
 }
 
 /** "Wed, 17 Mar at 14:30" */
-export function formatDateAndTime(start: Date, { formatTime }: Formatters): string {
-  return `${formatWeekdayDate(start)} at ${formatTime(start)}`;
+export function formatDateAndTime(date: Date, { formatTime }: Formatters): string {
+  return `${formatWeekdayDate(date)} at ${formatTime(date)}`;
 }

@@ -1,6 +1,7 @@
 // Positions within a day are wall-clock minutes since midnight, so a clock change shifts neither slots nor blocks.
 import { addDays, max, set } from 'date-fns';
 import type { PracticeSettings } from '../../types/records';
+import { selectDaySchedule } from './calendarDays';
 import { findConflicts } from './conflicts';
 import { getAppointmentInterval, getDaysInterval, type TimeInterval } from './intervals';
 import type { Schedule } from './schedule';
@@ -75,9 +76,10 @@ function findFreeStartOnDay(
   const workingInterval = getWorkingInterval(settings, day);
   if (!workingInterval) return null;
 
+  const daySchedule = selectDaySchedule(schedule, day);
   let start = roundUpToSlot(max([workingInterval.start, earliestStart]), settings);
   while (start < workingInterval.end) {
-    const conflicts = findConflicts(getAppointmentInterval({ start, durationMin }), schedule, settings);
+    const conflicts = findConflicts(getAppointmentInterval({ start, durationMin }), daySchedule, settings);
     if (conflicts.length === 0) return start;
     const conflictEnd = max(conflicts.map(({ interval }) => interval.end));
     // Rounding drops seconds and resolves a repeated hour to its first occurrence; neither may move the search back.

@@ -18,9 +18,9 @@ import { FloatingButton } from '../../../components/ui/FloatingButton';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { useDeviceLocale } from '../../../contexts/DeviceLocaleContext';
 import type { AppointmentPrefill } from '../../../hooks/useAppointmentForm';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { usePager } from '../../../hooks/usePager';
 import { useWeekSchedule } from '../../../hooks/useSchedule';
+import { useToday } from '../../../hooks/useToday';
 import { DAYS_PER_WEEK, formatCalendarHeading, listDays } from '../../../lib/domain/calendarDays';
 import { updatePreferences, usePreferences, type Preferences } from '../../../lib/stores/preferencesStore';
 
@@ -35,7 +35,7 @@ export function CalendarScreen(): ReactNode {
   const view = usePreferences((preferences) => preferences.calendarView);
   const isWeekView = view === 'week';
   const metrics = useGridMetrics(isWeekView);
-  const today = startOfDay(useCurrentTime());
+  const today = useToday();
   // Null follows today, so a calendar that was left on today shows the new day after midnight.
   const [chosenDay, setChosenDay] = useState<Date | null>(null);
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest>({});
@@ -113,7 +113,7 @@ export function CalendarScreen(): ReactNode {
       <FloatingButton label="New appointment" onPress={() => setBookingPrefill({ day: firstDay })} />
       {isMonthPickerOpen && (
         <MonthPickerSheet
-          selectedDay={selectedDay}
+          initialDay={selectedDay}
           today={today}
           onSelectDay={goToDay}
           onClose={() => setIsMonthPickerOpen(false)}

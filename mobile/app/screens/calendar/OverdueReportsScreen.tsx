@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ListIntroduction } from '../../../components/schedule/ListIntroduction';
+import { ListIntroduction } from '../../../components/appointments/ListIntroduction';
 import { Avatar } from '../../../components/ui/Avatar';
 import { CardList } from '../../../components/ui/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState';

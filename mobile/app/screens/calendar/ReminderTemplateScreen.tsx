@@ -30,9 +30,9 @@ export function ReminderTemplateScreen({ navigation }: ScreenProps<'ReminderTemp
   const cursorIndexRef = useRef(template.length);
   useDiscardConfirmation(hasUnsavedChanges);
 
-  function changeTemplate(text: string, cursorIndex = text.length): void {
+  function changeTemplate(text: string, cursorIndex?: number): void {
     form.setValue('reminderTemplate', text, { shouldDirty: true, shouldValidate: true });
-    cursorIndexRef.current = cursorIndex;
+    cursorIndexRef.current = cursorIndex ?? text.length;
   }
 
   function addPlaceholder(placeholder: string): void {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ReminderRow } from '../../../components/appointments/ReminderRow';
-import { ListIntroduction } from '../../../components/schedule/ListIntroduction';
+import { ListIntroduction } from '../../../components/appointments/ListIntroduction';
 import { CardList } from '../../../components/ui/CardList';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';

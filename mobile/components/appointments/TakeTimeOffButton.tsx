@@ -5,7 +5,7 @@ import { TimeOffEditorSheet } from '../schedule/TimeOffEditorSheet';
 import { TextButton } from '../ui/TextButton';
 
 /** Turns the time in the booking form into time off. */
-export function BlockTimeButton({ form, onSaved }: { form: AppointmentForm; onSaved(): void }): ReactNode {
+export function TakeTimeOffButton({ form, onSaved }: { form: AppointmentForm; onSaved(): void }): ReactNode {
   const bookingTime = useBookingTime(form);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
