@@ -118,7 +118,7 @@ test('while zoomed, only a drag on the divider moves it', async ({ page }) => {
   await expect(slider).toHaveAttribute('aria-valuenow', /^8\d$/);
 });
 
-test('the shared image has each eye bar where she placed it, and no metadata', async ({ page }) => {
+test('the shared image has each eye bar where it was placed, and no metadata', async ({ page }) => {
   await openComparison(page);
   await getButton(page, 'Share comparison').tap();
   const preview = page.getByRole('group', { name: 'Image to share' });

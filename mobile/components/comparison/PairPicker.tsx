@@ -11,7 +11,7 @@ import { PhotoImage } from '../photos/PhotoImage';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const THUMBNAIL_SIZE = 64;
+const THUMBNAIL_SIZE = 62;
 
 interface PairPickerProps {
   photos: Photo[];
@@ -35,7 +35,7 @@ export function PairPicker({ photos, pair, activeSide, onSelect }: PairPickerPro
       >
         <View aria-hidden style={[styles.ring, isCompared ? styles.comparedRing : styles.dimmedRing]}>
           <View style={styles.thumbnail}>
-            <PhotoImage photo={photo} size="thumbnail" accessibilityLabel="" />
+            <PhotoImage photo={photo} size="thumbnail" accessibilityLabel="" placeholderContent="icon" />
           </View>
         </View>
         <Text variant="smallBold" color={isCompared ? 'link' : 'mutedText'}>
@@ -64,7 +64,7 @@ const useStyles = createStyleHook(({ colors }) => ({
   // The minimum height keeps the comparison from resizing once the list has measured its items.
   strip: { minHeight: THUMBNAIL_SIZE + spacing.xl, marginHorizontal: -spacing.gutter },
   content: { paddingHorizontal: spacing.gutter - spacing.xxs },
-  item: { alignItems: 'center' },
+  item: { alignItems: 'center', paddingRight: spacing.xxs },
   ring: { padding: spacing.xxs, borderRadius: radii.input + spacing.xs, borderWidth: 2 },
   comparedRing: { borderColor: colors.link },
   dimmedRing: { borderColor: 'transparent', opacity: 0.6 },

@@ -28,7 +28,8 @@ export function SharedImage({ ref, pair, width, eyeBarSize, onLoadPhoto }: Share
   const height = (width - PHOTO_GAP) / (getAspectRatio('before') + getAspectRatio('after'));
 
   function renderPhoto(side: ComparisonSide): ReactNode {
-    const photoSize = { width: height * getAspectRatio(side), height };
+    // A fractional height would leave a blank row at the bottom of the capture.
+    const photoSize = { width: height * getAspectRatio(side), height: Math.round(height) };
     return (
       <View key={side} style={photoSize}>
         <PhotoImage

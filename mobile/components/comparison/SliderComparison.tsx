@@ -49,10 +49,10 @@ export function SliderComparison({ pair, size }: { pair: PhotoPair; size: Size }
     <View style={[styles.frame, frameSize]}>
       <GestureDetector gesture={Gesture.Simultaneous(zoom.gesture, photoDrag)}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <ZoomablePhoto photo={pair.after} contentSize={contentSize} zoom={zoom} />
+          <ZoomablePhoto photo={pair.after} contentSize={contentSize} zoom={zoom} placeholderContent="none" />
           <Animated.View style={[styles.clip, clipStyle]}>
             <Animated.View style={[StyleSheet.absoluteFill, clippedStyle]}>
-              <ZoomablePhoto photo={pair.before} contentSize={contentSize} zoom={zoom} />
+              <ZoomablePhoto photo={pair.before} contentSize={contentSize} zoom={zoom} placeholderContent="none" />
             </Animated.View>
           </Animated.View>
         </View>

@@ -32,7 +32,7 @@ export function PhotoCaption({ photo, hasPrevious, hasNext, onStep, onEdit }: Ph
           </Text>
           <Icon name="create-outline" size={18} color="link" />
         </View>
-        <Text variant="caption" color="secondaryText" isTabular>
+        <Text variant="caption" color="secondaryText">
           {joinDetails(formatFullDate(takenAt), formatTime(takenAt))}
         </Text>
       </Touchable>

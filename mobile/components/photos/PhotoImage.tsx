@@ -8,17 +8,27 @@ import { createStyleHook } from '../../lib/theme/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+export type PlaceholderContent = 'iconAndText' | 'icon' | 'none';
+
 interface PhotoImageProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
   photo: PhotoSource;
   size: PhotoSize;
   accessibilityLabel: string;
+  /** Shown while the photo is unavailable. */
+  placeholderContent?: PlaceholderContent;
 }
 
 /**
  * Fills its parent with a photo, which it downloads on demand. The thumbnail replaces a full size that is unavailable;
  * `onLoad` is called for the requested size only.
  */
-export function PhotoImage({ photo, size, onLoad, ...imageProps }: PhotoImageProps): ReactNode {
+export function PhotoImage({
+  photo,
+  size,
+  onLoad,
+  placeholderContent = 'iconAndText',
+  ...imageProps
+}: PhotoImageProps): ReactNode {
   const styles = useStyles();
   const { data: requestedUri, isPending, isError } = usePhotoUri(photo, size);
   const { data: thumbnailUri } = usePhotoUri(photo, 'thumbnail');
@@ -38,10 +48,11 @@ export function PhotoImage({ photo, size, onLoad, ...imageProps }: PhotoImagePro
       />
     );
   }
+  if (placeholderContent === 'none') return <View style={styles.placeholder} />;
   return (
     <View style={styles.placeholder}>
       <Icon name={isPending ? 'image-outline' : 'cloud-offline-outline'} size={24} color="mutedText" />
-      {!isPending && (
+      {!isPending && placeholderContent === 'iconAndText' && (
         <Text variant="small" color="secondaryText" isCentered>
           {isError ? 'Not downloaded' : 'On another phone'}
         </Text>

@@ -6,16 +6,17 @@ import type { Size } from '../../lib/domain/geometry';
 import { describePhoto } from '../../lib/domain/photos';
 import { createStyleHook } from '../../lib/theme/useTheme';
 import type { Photo } from '../../types/records';
-import { PhotoImage } from './PhotoImage';
+import { PhotoImage, type PlaceholderContent } from './PhotoImage';
 
 interface ZoomablePhotoProps {
   photo: Photo;
   contentSize: Size;
   zoom: Zoom;
+  placeholderContent?: PlaceholderContent;
 }
 
 /** A frame that fills its parent and clips the zoomed photo. */
-export function ZoomablePhoto({ photo, contentSize, zoom }: ZoomablePhotoProps): ReactNode {
+export function ZoomablePhoto({ photo, contentSize, zoom, placeholderContent }: ZoomablePhotoProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.frame}>
@@ -24,6 +25,7 @@ export function ZoomablePhoto({ photo, contentSize, zoom }: ZoomablePhotoProps):
           photo={photo}
           size="full"
           contentFit="contain"
+          placeholderContent={placeholderContent}
           allowDownscaling={false}
           accessibilityLabel={describePhoto(photo)}
         />

@@ -36,7 +36,7 @@ function containsTerm(text: string, term: string): boolean {
   return ` ${splitWords(text).join(' ')} `.includes(singularKey);
 }
 
-/** Matches in both directions, so "Lidocaine" in her notes also finds the ingredient "Lidocaine hydrochloride". */
+/** Matches in both directions, so "Lidocaine" in `healthText` also finds the ingredient "Lidocaine hydrochloride". */
 function findMatchingTerms(productText: string, healthText: string): string[] {
   const productTerms = splitTerms(productText).filter((term) => containsTerm(healthText, term));
   const healthTerms = splitTerms(healthText).filter((term) => containsTerm(productText, term));
