@@ -229,6 +229,7 @@ describe('appointment detail', () => {
 
     await pressControl('Send reminder');
     await pressControl('SMS');
+    await waitFor(() => expect(screen.queryByLabelText('SMS')).toBeNull());
 
     expect(await screen.findByText(/^Reminded Wed, 17 Mar/)).toBeOnTheScreen();
   });
