@@ -2,7 +2,9 @@ import type { Adapters } from '@dermafolio/mobile/lib/adapters/adapters';
 import { nativeDatabaseFiles } from '@dermafolio/mobile/lib/adapters/native/nativeDatabaseFiles';
 import { TextInput } from 'react-native';
 import { BrowserCameraPreview } from './BrowserCameraPreview';
+import { browserContacts } from './browserContacts';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
+import { browserDocumentPicker } from './browserDocumentPicker';
 import { openBrowserPhotoFiles } from './browserPhotoFiles';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserSharing } from './browserSharing';
@@ -33,6 +35,8 @@ export function createBrowserAdapters(): Adapters {
       openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     },
     sharing: browserSharing,
+    documentPicker: browserDocumentPicker,
+    contacts: browserContacts,
     deviceAuthentication: {
       isAvailable: async () => true,
       authenticateUser: async (promptMessage) => window.confirm(promptMessage),

@@ -4,6 +4,8 @@ import { requireHttpsUrl } from '../../lib/config';
 import '../../index';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+// The package extends a native class on import, which the preset does not provide.
+jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,

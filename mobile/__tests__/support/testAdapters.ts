@@ -31,6 +31,13 @@ export function createTestAdapters() {
       sharePdf: jest.fn(async () => {}),
       deleteSharedFiles: jest.fn(async () => {}),
     },
+    documentPicker: { pickDocument: jest.fn(async () => null) },
+    contacts: {
+      requestAccess: jest.fn(async () => {}),
+      getAccess: jest.fn(async () => 'all'),
+      extendAccess: jest.fn(async () => {}),
+      listContacts: jest.fn(async () => []),
+    },
     deviceAuthentication: {
       isAvailable: jest.fn(async () => true),
       authenticateUser: jest.fn(async () => true),

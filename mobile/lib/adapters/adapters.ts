@@ -1,8 +1,10 @@
 import type { ComponentType } from 'react';
 import type { CameraPreviewProps } from './cameraPreview';
+import type { Contacts } from './contacts';
 import type { DatabaseFiles } from './databaseFiles';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceAuthentication } from './deviceAuthentication';
+import type { DocumentPicker } from './documentPicker';
 import type { Links } from './links';
 import type { PhotoFiles } from './photoFiles';
 import type { PhotoPicker } from './photoPicker';
@@ -21,5 +23,7 @@ export interface Adapters {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   links: Links;
   sharing: Sharing;
+  documentPicker: DocumentPicker;
+  contacts: Contacts;
   deviceAuthentication: DeviceAuthentication;
 }

@@ -25,8 +25,8 @@ export interface PhotoPicker {
   /** Returns, once, the result of the picker that was open when Android terminated the app. */
   recoverImages(): Promise<PickedImage[]>;
   /**
-   * Writes an upright JPEG of at most 2048 px, without metadata. Returns null when the image cannot be decoded, and
-   * rejects when the file cannot be written.
+   * Writes an upright JPEG of at most `maxSidePx` (2048 by default), without metadata. Returns null when the image
+   * cannot be decoded, and rejects when the file cannot be written.
    */
-  encodePhoto(uri: string): Promise<EncodedPhoto | null>;
+  encodePhoto(uri: string, maxSidePx?: number): Promise<EncodedPhoto | null>;
 }

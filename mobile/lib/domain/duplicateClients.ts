@@ -7,7 +7,7 @@ export interface DuplicateMatch<Client> {
   hasSamePhone: boolean;
 }
 
-function buildNameKey(name: string): string {
+export function buildNameKey(name: string): string {
   return normalizeText(name)
     .trim()
     .split(/[\s,-]+/)

@@ -20,3 +20,8 @@ export function formatCsv(header: string[], rows: CsvValue[][], decimalSeparator
   const delimiter = decimalSeparator === ',' ? ';' : ',';
   return `${BYTE_ORDER_MARK}${Papa.unparse([header, ...cells], { delimiter, escapeFormulae: FORMULA_PATTERN })}\r\n`;
 }
+
+/** Restores the text of a cell that `formatCsv` escaped. */
+export function unescapeFormula(cell: string): string {
+  return cell.startsWith("'") && FORMULA_PATTERN.test(cell) ? cell.slice(1) : cell;
+}

@@ -1,8 +1,10 @@
 import type { Adapters } from '../adapters';
 import { NativeCameraPreview } from './NativeCameraPreview';
+import { nativeContacts } from './nativeContacts';
 import { nativeDatabaseFiles } from './nativeDatabaseFiles';
 import { NativeDateTimeInput } from './NativeDateTimeInput';
 import { nativeDeviceAuthentication } from './nativeDeviceAuthentication';
+import { nativeDocumentPicker } from './nativeDocumentPicker';
 import { nativeLinks } from './nativeLinks';
 import { openNativePhotoFiles } from './nativePhotoFiles';
 import { nativePhotoPicker } from './nativePhotoPicker';
@@ -20,5 +22,7 @@ export const nativeAdapters: Adapters = {
   DateTimeInput: NativeDateTimeInput,
   links: nativeLinks,
   sharing: nativeSharing,
+  documentPicker: nativeDocumentPicker,
+  contacts: nativeContacts,
   deviceAuthentication: nativeDeviceAuthentication,
 };
