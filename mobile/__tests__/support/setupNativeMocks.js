@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterEach, jest */
 const nodeTimers = require('node:timers');
 require('react-native-gesture-handler/jestSetup');
 
@@ -43,6 +43,9 @@ jest.mock('expo-localization', () => {
     useCalendars: () => calendars,
   };
 });
+
+// Registered before the library's own cleanup, which first yields to timers that would render outside act().
+afterEach(() => require('@testing-library/react-native').cleanup());
 
 require('react-native-reanimated').setUpTests();
 require('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
