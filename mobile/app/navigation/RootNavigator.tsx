@@ -7,6 +7,7 @@ import { clientRoutes } from '../screens/clients/routes';
 import { financeRoutes } from '../screens/finance/routes';
 import { libraryRoutes } from '../screens/library/routes';
 import { settingsRoutes } from '../screens/settings/routes';
+import { transferRoutes } from '../screens/transfer/routes';
 import { visitRoutes } from '../screens/visits/routes';
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -28,6 +29,7 @@ export function RootNavigator(): ReactNode {
       {libraryRoutes}
       {financeRoutes}
       {settingsRoutes}
+      {transferRoutes}
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import type { ClientParamList } from '../screens/clients/routes';
 import type { FinanceParamList } from '../screens/finance/routes';
 import type { LibraryParamList } from '../screens/library/routes';
 import type { SettingsParamList } from '../screens/settings/routes';
+import type { TransferParamList } from '../screens/transfer/routes';
 import type { VisitParamList } from '../screens/visits/routes';
 
 export type TabParamList = {
@@ -20,7 +21,8 @@ export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | u
   VisitParamList &
   LibraryParamList &
   FinanceParamList &
-  SettingsParamList;
+  SettingsParamList &
+  TransferParamList;
 
 export type ScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

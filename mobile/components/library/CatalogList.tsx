@@ -14,10 +14,11 @@ interface CatalogListProps<Item> {
   getSearchFields(item: Item): SearchFields;
   renderRow(item: Item): ReactNode;
   onAdd(): void;
+  onImport(): void;
 }
 
 export function CatalogList<Item extends CatalogItem>(props: CatalogListProps<Item>): ReactNode {
-  const { noun, icon, emptyMessage, onAdd, ...listProps } = props;
+  const { noun, icon, emptyMessage, onAdd, onImport, ...listProps } = props;
   if (listProps.items.length === 0) {
     return (
       <EmptyState
@@ -25,6 +26,7 @@ export function CatalogList<Item extends CatalogItem>(props: CatalogListProps<It
         title={`No ${noun}s yet`}
         message={emptyMessage}
         action={{ label: `Add your first ${noun}`, onPress: onAdd }}
+        secondaryAction={{ label: `Import ${noun}s`, onPress: onImport }}
       />
     );
   }

@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { VisitHistoryCard } from '../../../components/clients/VisitHistoryCard';
 import { UnavailableRecordScreen } from '../../../components/editor/UnavailableRecordScreen';
+import { ClientExportSheet } from '../../../components/export/ClientExportSheet';
 import { Chip } from '../../../components/ui/Chip';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { IconButton } from '../../../components/ui/IconButton';
@@ -26,6 +27,7 @@ export function ClientCardScreen({ route, navigation }: ScreenProps<'ClientCard'
   const historyQuery = useClientHistory(clientId);
   const photosQuery = useClientPhotos(clientId);
   const proceduresQuery = useProcedureCatalog();
+  const [isExportSheetOpen, setIsExportSheetOpen] = useState(false);
   const pullToRefresh = usePullToRefresh();
   const listRef = useScrollReset<ClientVisit>(`${clientId} ${savedReportId}`);
 
@@ -41,6 +43,7 @@ export function ClientCardScreen({ route, navigation }: ScreenProps<'ClientCard'
     <Screen>
       <StackHeader>
         <Chip label="New report" icon="document-text-outline" onPress={addReport} />
+        <IconButton icon="share-outline" label="Export history" onPress={() => setIsExportSheetOpen(true)} />
         <IconButton
           icon="create-outline"
           label="Edit client"
@@ -84,6 +87,7 @@ export function ClientCardScreen({ route, navigation }: ScreenProps<'ClientCard'
       ) : (
         <QueryFallback queries={[historyQuery, photosQuery, proceduresQuery]} />
       )}
+      {isExportSheetOpen && <ClientExportSheet client={client} onClose={() => setIsExportSheetOpen(false)} />}
     </Screen>
   );
 }

@@ -56,8 +56,12 @@ export function ClientsScreen(): ReactNode {
         <EmptyState
           icon="people-outline"
           title="No clients yet"
-          message="Add your first client to keep visits, photos and allergies in one place."
+          message="Add your first client, or bring the list you already have."
           action={{ label: 'Add client', icon: 'add', onPress: addClient }}
+          secondaryAction={{
+            label: 'Import clients',
+            onPress: () => navigation.navigate('Import', { recordType: 'client' }),
+          }}
         />
       )}
       {hasClients && (

@@ -52,6 +52,7 @@ export function LibraryScreen(): ReactNode {
           getSearchFields={getProcedureSearchFields}
           renderRow={(procedure) => <ProcedureRow procedure={procedure} onOpen={openProcedureEditor} />}
           onAdd={openProcedureEditor}
+          onImport={() => navigation.navigate('Import', { recordType: 'procedure' })}
         />
       )}
       {isLoaded && section === 'products' && (
@@ -63,6 +64,7 @@ export function LibraryScreen(): ReactNode {
           getSearchFields={getProductSearchFields}
           renderRow={(product) => <ProductRow product={product} onOpen={openProductEditor} />}
           onAdd={openProductEditor}
+          onImport={() => navigation.navigate('Import', { recordType: 'product' })}
         />
       )}
     </TabScreen>

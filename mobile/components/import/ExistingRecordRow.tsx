@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import { useFormatters } from '../../contexts/SettingsContext';
+import { describeRecord } from '../../lib/import/describeRecord';
+import type { ParsedRow } from '../../lib/import/importTypes';
+import { Row } from '../ui/Row';
+import { RecordTile } from './RecordTile';
+import { RowRemark } from './RowRemark';
+
+export function ExistingRecordRow({ row: { record, allergyMention } }: { row: ParsedRow }): ReactNode {
+  const formatters = useFormatters();
+  return (
+    <>
+      <Row
+        leading={<RecordTile record={record} />}
+        title={record.fields.name}
+        subtitle={describeRecord(record, formatters)}
+      />
+      {allergyMention !== undefined && <RowRemark text={`Check the client card: ${allergyMention}`} color="danger" />}
+    </>
+  );
+}
