@@ -5,6 +5,9 @@ CREATE TABLE accounts (
   email text NOT NULL UNIQUE,
   -- The highest sync_cursor assigned to a record of this account.
   sync_cursor timestamptz NOT NULL DEFAULT 'epoch',
+  -- The usage that the storage limits apply to, maintained under this row's lock.
+  record_bytes bigint NOT NULL DEFAULT 0,
+  photo_bytes bigint NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL DEFAULT now()
 );
 

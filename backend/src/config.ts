@@ -1,5 +1,9 @@
 import { z } from 'zod';
+import { STORAGE_LIMITS } from './account/storageLimits.js';
+import { RATE_LIMITS } from './http/rateLimits.js';
 import { formatValidationError } from './http/validation.js';
+
+const positiveIntegerSchema = z.coerce.number().int().positive();
 
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -8,7 +12,8 @@ const configSchema = z.object({
   MAIL_FROM: z.string().min(3),
   PHOTO_DIRECTORY: z.string().min(1),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(1).max(65_535).default(3000),
+  /** 0 selects a free port. */
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   /** The number of reverse proxies in front of the server. */
   TRUST_PROXY: z.coerce.number().int().min(0).default(0),
   CORS_ORIGINS: z
@@ -16,6 +21,10 @@ const configSchema = z.object({
     .transform((origins) => origins.split(',').map((origin) => origin.trim()))
     .default([]),
   LOG_LEVEL: z.enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent']).default('info'),
+  ACCOUNT_REQUESTS_PER_MINUTE: positiveIntegerSchema.default(RATE_LIMITS.requestsPerAccount.maxCount),
+  ACCOUNT_RECORD_BYTES: positiveIntegerSchema.default(STORAGE_LIMITS.recordBytes),
+  ACCOUNT_PHOTO_BYTES: positiveIntegerSchema.default(STORAGE_LIMITS.photoBytes),
+  SHUTDOWN_TIMEOUT_SECONDS: positiveIntegerSchema.default(20),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { AccountRepository } from './account/accountRepository.js';
+import type { StorageUsage } from './account/storageLimits.js';
 import type { SessionRepository } from './auth/sessionRepository.js';
 import type { SignInCodeRepository } from './auth/signInCodeRepository.js';
 import type { RateLimiterFactory, RateLimits } from './http/rateLimits.js';
@@ -26,6 +27,7 @@ export interface Dependencies {
   logger: Logger;
   jwtSecret: string;
   rateLimits: RateLimits;
+  storageLimits: StorageUsage;
   trustedProxyCount: number;
   corsOrigins: (string | RegExp)[];
   generateSignInCode(email: string): string;

@@ -16,7 +16,7 @@ export async function seedDemoAccount(dependencies: Dependencies): Promise<void>
   if (existingSettings) return;
 
   async function storeRecords(newRecords: SyncRecord[]): Promise<void> {
-    const { rejectedRecords } = await pushRecords(records, accountId, newRecords);
+    const { rejectedRecords } = await pushRecords(dependencies, accountId, newRecords);
     if (rejectedRecords.length > 0) throw new Error(`Demo records were rejected: ${JSON.stringify(rejectedRecords)}`);
   }
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import path from 'node:path';
+import { STORAGE_LIMITS } from '../../backend/src/account/storageLimits';
 import { createApp } from '../../backend/src/app';
 import { generateSignInCode } from '../../backend/src/auth/signInService';
 import { createPool } from '../../backend/src/database/pool';
@@ -28,6 +29,7 @@ function createDevDependencies(databaseUrl: string | null): Dependencies {
     jwtSecret: 'development-secret-not-for-production',
     // A developer signs in to one account far more often than a user does.
     rateLimits: { ...RATE_LIMITS, codesPerEmail: { ...RATE_LIMITS.codesPerEmail, maxCount: 1000 } },
+    storageLimits: STORAGE_LIMITS,
     trustedProxyCount: 0,
     corsOrigins: [/^http:\/\/(localhost|[\d.]+):\d+$/],
     generateSignInCode: (email) => (email === DEMO_EMAIL ? DEMO_CODE : generateSignInCode()),

@@ -1,14 +1,17 @@
 import { json, Router } from 'express';
 import type { Dependencies } from '../dependencies.js';
+import { limitContentLength } from '../http/bodySize.js';
 import { parseRequest } from '../http/validation.js';
 import { codeRequestSchema, refreshRequestSchema, verifyRequestSchema } from './authSchemas.js';
 import type { SessionService } from './sessionService.js';
 import { createSignInService } from './signInService.js';
 
+const MAX_BODY_BYTES = 10 * 1024;
+
 export function createAuthRoutes(dependencies: Dependencies, sessionService: SessionService): Router {
   const signInService = createSignInService(dependencies);
   const router = Router();
-  router.use(json({ limit: '10kb' }));
+  router.use(limitContentLength(MAX_BODY_BYTES), json({ limit: MAX_BODY_BYTES }));
 
   router.post('/request-code', async (request, response) => {
     const { email } = parseRequest(codeRequestSchema, request.body);

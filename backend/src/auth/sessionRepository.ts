@@ -25,6 +25,8 @@ export interface SessionRepository {
   /** Deletes the session that issued `tokenHash`, with all of its tokens. */
   deleteSession(tokenHash: string): Promise<void>;
   deleteExpiredSessions(currentTime: Date): Promise<void>;
+  /** Returns the number of deleted sessions. */
+  deleteAllSessions(): Promise<number>;
 }
 
 export function createSessionRepository(pool: pg.Pool): SessionRepository {
@@ -77,6 +79,11 @@ export function createSessionRepository(pool: pg.Pool): SessionRepository {
 
     async deleteExpiredSessions(currentTime) {
       await pool.query('DELETE FROM sessions WHERE expires_at <= $1', [currentTime]);
+    },
+
+    async deleteAllSessions() {
+      const result = await pool.query('DELETE FROM sessions');
+      return result.rowCount ?? 0;
     },
   };
 }

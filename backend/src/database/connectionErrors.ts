@@ -4,7 +4,8 @@ const SOCKET_ERROR_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT', 
 const UNAVAILABLE_SQLSTATE_PATTERN = /^(08|53|57P)/;
 
 /** pg raises these errors without a code. */
-const DRIVER_MESSAGE_PATTERN = /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+const DRIVER_MESSAGE_PATTERN =
+  /^Connection terminated|^Query read timeout|timeout exceeded when trying to connect|is not queryable/;
 
 export function isConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;

@@ -2,9 +2,15 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** A connection to a host that failed over is never closed, and would otherwise occupy the pool indefinitely. */
+const QUERY_TIMEOUT_MS = 60_000;
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
 
   // An 'error' event without a listener terminates the process. The pool emits it for idle clients, and a
   // checked-out client emits it itself.

@@ -7,23 +7,34 @@ function createNotFoundError(photoId: string): HttpError {
   return new HttpError('not_found', `id: photo ${photoId} does not exist`);
 }
 
+export function formatRemotePath(photoId: string): string {
+  return `/photos/${photoId}`;
+}
+
 /** Stores the photo and its thumbnail, and returns its `remotePath`. The photo's record must already exist. */
 export async function storePhoto(
-  { repositories, photoStorage }: Dependencies,
+  { repositories, photoStorage, storageLimits }: Dependencies,
   accountId: string,
   photoId: string,
   content: Buffer,
 ): Promise<string> {
   const thumbnail = await createThumbnail(content);
-  const remotePath = `/photos/${photoId}`;
+  const remotePath = formatRemotePath(photoId);
 
-  await repositories.records.runWithAccountLock(accountId, async ({ findRecords, saveRecords }) => {
+  await repositories.records.runWithAccountLock(accountId, async ({ usage, findRecords, saveRecords }) => {
     const [photo] = await findRecords([{ recordType: 'photo', id: photoId }]);
     if (!photo || photo.deletedAt) throw createNotFoundError(photoId);
 
+    const replacedBytes = photo.remotePath ? await photoStorage.getByteCount(accountId, photoId, 'full') : 0;
+    const photoBytes = usage.photoBytes - replacedBytes + content.length;
+    if (photoBytes > storageLimits.photoBytes) {
+      const message = `storage: photos must total at most ${storageLimits.photoBytes} bytes`;
+      throw new HttpError('storage_limit_exceeded', message);
+    }
+
     await photoStorage.writePhoto(accountId, photoId, 'full', content);
     await photoStorage.writePhoto(accountId, photoId, 'thumbnail', thumbnail);
-    if (photo.remotePath !== remotePath) await saveRecords([{ ...photo, remotePath }]);
+    await saveRecords([{ ...photo, remotePath }], { ...usage, photoBytes });
   });
   return remotePath;
 }

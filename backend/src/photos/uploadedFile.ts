@@ -4,6 +4,8 @@ import multer from 'multer';
 import { HttpError } from '../http/httpError.js';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+export const MAX_UPLOAD_BYTES = MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES;
 
 const parseMultipartBody = promisify(
   multer({ limits: { fileSize: MAX_FILE_BYTES, files: 1, fields: 10, fieldSize: 1024 } }).single('file'),

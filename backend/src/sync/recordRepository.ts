@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import type { StorageUsage } from '../account/storageLimits.js';
 import { runTransaction } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
 import type { RecordKey, StoredRecord } from './storedRecord.js';
@@ -10,9 +11,11 @@ export interface RecordChange {
 
 /** The records of one account, while its lock is held. */
 export interface LockedRecords {
+  /** The usage when the lock was acquired. */
+  usage: StorageUsage;
   findRecords(keys: RecordKey[]): Promise<StoredRecord[]>;
   /** Inserts or replaces `records`, and assigns each a cursor above every earlier cursor of the account. */
-  saveRecords(records: StoredRecord[]): Promise<void>;
+  saveRecords(records: StoredRecord[], nextUsage: StorageUsage): Promise<void>;
 }
 
 export interface RecordRepository {
@@ -22,6 +25,7 @@ export interface RecordRepository {
   listChanges(ownerId: string, afterCursor: string, limit: number): Promise<RecordChange[]>;
   /** Photos of all accounts that were deleted before `deletedBefore` and still have a `remotePath`. */
   listPurgeablePhotos(deletedBefore: string): Promise<{ ownerId: string; id: string }[]>;
+  listPhotoIdsByOwner(): Promise<{ ownerId: string; photoIds: string[] }[]>;
 }
 
 /** Raised when the account is deleted between a request's authentication and its write. */
@@ -77,12 +81,18 @@ async function findRecords(
   return result.rows.map(convertToRecord);
 }
 
-async function saveRecords(client: pg.PoolClient, ownerId: string, records: StoredRecord[]): Promise<void> {
-  if (records.length === 0) return;
+async function saveRecords(
+  client: pg.PoolClient,
+  ownerId: string,
+  records: StoredRecord[],
+  { recordBytes, photoBytes }: StorageUsage,
+): Promise<void> {
   await client.query(
     `WITH account AS (
        UPDATE accounts
-       SET sync_cursor = greatest(sync_cursor, clock_timestamp()) + $3::integer * interval '1 microsecond'
+       SET sync_cursor = greatest(sync_cursor, clock_timestamp()) + $3::integer * interval '1 microsecond',
+           record_bytes = $4,
+           photo_bytes = $5
        WHERE id = $1
        RETURNING sync_cursor - $3::integer * interval '1 microsecond' AS base_cursor
      )
@@ -107,7 +117,7 @@ async function saveRecords(client: pg.PoolClient, ownerId: string, records: Stor
          field_updated_at = excluded.field_updated_at,
          fields = excluded.fields,
          sync_cursor = excluded.sync_cursor`,
-    [ownerId, JSON.stringify(records.map(convertToRow)), records.length],
+    [ownerId, JSON.stringify(records.map(convertToRow)), records.length, recordBytes, photoBytes],
   );
 }
 
@@ -115,11 +125,20 @@ export function createRecordRepository(pool: pg.Pool): RecordRepository {
   return {
     runWithAccountLock(ownerId, callback) {
       return runTransaction(pool, async (client) => {
-        const account = await client.query('SELECT 1 FROM accounts WHERE id = $1 FOR NO KEY UPDATE', [ownerId]);
-        if (account.rowCount === 0) throw new AccountDeletedError();
+        // pg returns a bigint as a string.
+        const result = await client.query<StorageUsage>(
+          `SELECT record_bytes::float8 AS "recordBytes", photo_bytes::float8 AS "photoBytes"
+           FROM accounts
+           WHERE id = $1
+           FOR NO KEY UPDATE`,
+          [ownerId],
+        );
+        const [usage] = result.rows;
+        if (!usage) throw new AccountDeletedError();
         return callback({
+          usage,
           findRecords: (keys) => findRecords(client, ownerId, keys),
-          saveRecords: (records) => saveRecords(client, ownerId, records),
+          saveRecords: (records, nextUsage) => saveRecords(client, ownerId, records, nextUsage),
         });
       });
     },
@@ -145,6 +164,16 @@ export function createRecordRepository(pool: pg.Pool): RecordRepository {
          FROM records
          WHERE record_type = 'photo' AND deleted_at < $1 AND fields ->> 'remotePath' IS NOT NULL`,
         [deletedBefore],
+      );
+      return result.rows;
+    },
+
+    async listPhotoIdsByOwner() {
+      const result = await pool.query<{ ownerId: string; photoIds: string[] }>(
+        `SELECT owner_id AS "ownerId", array_agg(id) AS "photoIds"
+         FROM records
+         WHERE record_type = 'photo'
+         GROUP BY owner_id`,
       );
       return result.rows;
     },

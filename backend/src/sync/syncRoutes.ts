@@ -1,18 +1,27 @@
 import { json, Router } from 'express';
 import { getAccountId } from '../auth/authentication.js';
 import type { Dependencies } from '../dependencies.js';
+import { limitContentLength } from '../http/bodySize.js';
 import { parseRequest } from '../http/validation.js';
 import { pullQuerySchema, pushEnvelopeSchema } from './syncSchemas.js';
 import { pullRecords, pushRecords } from './syncService.js';
 
-export function createSyncRoutes({ repositories, getCurrentTime }: Dependencies): Router {
+const MAX_PUSH_BYTES = 5 * 1024 * 1024;
+
+export function createSyncRoutes(dependencies: Dependencies): Router {
+  const { repositories, getCurrentTime } = dependencies;
   const router = Router();
 
-  router.post('/push', json({ limit: '5mb' }), async (request, response) => {
-    const { records } = parseRequest(pushEnvelopeSchema, request.body);
-    const result = await pushRecords(repositories.records, getAccountId(response), records);
-    response.json({ ...result, serverTime: getCurrentTime().toISOString() });
-  });
+  router.post(
+    '/push',
+    limitContentLength(MAX_PUSH_BYTES),
+    json({ limit: MAX_PUSH_BYTES }),
+    async (request, response) => {
+      const { records } = parseRequest(pushEnvelopeSchema, request.body);
+      const result = await pushRecords(dependencies, getAccountId(response), records);
+      response.json({ ...result, serverTime: getCurrentTime().toISOString() });
+    },
+  );
 
   router.get('/pull', async (request, response) => {
     const { since } = parseRequest(pullQuerySchema, request.query);

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { Dependencies } from '../dependencies.js';
 import { mergeRecord } from './mergeRecord.js';
 import type { RecordRepository } from './recordRepository.js';
 import { formatRecordKey, type StoredRecord } from './storedRecord.js';
@@ -18,23 +19,43 @@ interface PullResult {
   hasMore: boolean;
 }
 
-export function pushRecords(repository: RecordRepository, ownerId: string, candidates: unknown[]): Promise<PushResult> {
-  const { acceptedRecords, rejectedRecords } = validateBatch(candidates);
+function getByteCount(record: StoredRecord | undefined): number {
+  return record ? Buffer.byteLength(JSON.stringify(record)) : 0;
+}
 
-  return repository.runWithAccountLock(ownerId, async ({ findRecords, saveRecords }) => {
-    const storedRecords = await findRecords(acceptedRecords);
+/** A record that would exceed the storage limit is rejected alone, so the device keeps it and still pulls. */
+export function pushRecords(
+  { repositories, storageLimits }: Dependencies,
+  ownerId: string,
+  candidates: unknown[],
+): Promise<PushResult> {
+  const { validRecords, rejectedRecords } = validateBatch(candidates);
+
+  return repositories.records.runWithAccountLock(ownerId, async ({ usage, findRecords, saveRecords }) => {
+    const storedRecords = await findRecords(validRecords.map(({ record }) => record));
     const storedRecordsByKey = new Map(storedRecords.map((record) => [formatRecordKey(record), record]));
+    const acceptedRecords: StoredRecord[] = [];
+    const changedRecords: StoredRecord[] = [];
+    let { recordBytes } = usage;
 
-    const mergedRecords = acceptedRecords.map((incoming) => {
+    for (const { index, record: incoming } of validRecords) {
       const stored = storedRecordsByKey.get(formatRecordKey(incoming));
-      return stored ? mergeRecord(stored, incoming) : incoming;
-    });
-    const changedRecords = mergedRecords.filter(
-      (merged) => !isDeepStrictEqual(merged, storedRecordsByKey.get(formatRecordKey(merged))),
-    );
-    await saveRecords(changedRecords);
+      const merged = stored ? mergeRecord(stored, incoming) : incoming;
+      const addedBytes = getByteCount(merged) - getByteCount(stored);
+      if (addedBytes > 0 && recordBytes + addedBytes > storageLimits.recordBytes) {
+        rejectedRecords.push({
+          index,
+          message: `storage: records must total at most ${storageLimits.recordBytes} bytes`,
+        });
+        continue;
+      }
+      recordBytes += addedBytes;
+      acceptedRecords.push({ ...merged, ownerId });
+      if (!isDeepStrictEqual(merged, stored)) changedRecords.push(merged);
+    }
 
-    return { records: mergedRecords.map((record) => ({ ...record, ownerId })), rejectedRecords };
+    if (changedRecords.length > 0) await saveRecords(changedRecords, { ...usage, recordBytes });
+    return { records: acceptedRecords, rejectedRecords };
   });
 }
 

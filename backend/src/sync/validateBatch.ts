@@ -3,14 +3,20 @@ import { recordSchema } from './recordSchemas.js';
 import { convertToStoredRecord, formatRecordKey, type StoredRecord } from './storedRecord.js';
 import type { RejectedRecord } from './syncSchemas.js';
 
+interface ValidRecord {
+  /** The record's index in the batch. */
+  index: number;
+  record: StoredRecord;
+}
+
 interface ValidatedBatch {
-  acceptedRecords: StoredRecord[];
+  validRecords: ValidRecord[];
   rejectedRecords: RejectedRecord[];
 }
 
 /** Of several records with one type and id, the first is accepted. */
 export function validateBatch(candidates: unknown[]): ValidatedBatch {
-  const acceptedRecords = new Map<string, StoredRecord>();
+  const validRecords = new Map<string, ValidRecord>();
   const rejectedRecords: RejectedRecord[] = [];
 
   for (const [index, candidate] of candidates.entries()) {
@@ -20,11 +26,11 @@ export function validateBatch(candidates: unknown[]): ValidatedBatch {
       continue;
     }
     const recordKey = formatRecordKey(result.data);
-    if (acceptedRecords.has(recordKey)) {
+    if (validRecords.has(recordKey)) {
       rejectedRecords.push({ index, message: `id: ${recordKey} occurs earlier in this batch` });
       continue;
     }
-    acceptedRecords.set(recordKey, convertToStoredRecord(result.data));
+    validRecords.set(recordKey, { index, record: convertToStoredRecord(result.data) });
   }
-  return { acceptedRecords: [...acceptedRecords.values()], rejectedRecords };
+  return { validRecords: [...validRecords.values()], rejectedRecords };
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import supertest from 'supertest';
+import { STORAGE_LIMITS } from '../../src/account/storageLimits.js';
 import { createApp } from '../../src/app.js';
 import { generateSignInCode } from '../../src/auth/signInService.js';
 import { createLogger } from '../../src/http/logging.js';
@@ -37,6 +38,7 @@ export async function startTestServer(overrides) {
     logger: createLogger('info', { write: (line) => logLines.push(line) }),
     jwtSecret: randomUUID(),
     rateLimits: RATE_LIMITS,
+    storageLimits: { ...STORAGE_LIMITS },
     trustedProxyCount: 0,
     corsOrigins: [],
     generateSignInCode,

@@ -1,3 +1,4 @@
+import type { StorageUsage } from '../../../backend/src/account/storageLimits';
 import {
   AccountDeletedError,
   type RecordChange,
@@ -15,6 +16,7 @@ function normalizeCursor(cursor: string): string {
 }
 
 export function createMemoryRecordRepository(recordsByAccountId: Map<string, AccountRecords>): RecordRepository {
+  const usageByAccountId = new Map<string, StorageUsage>();
   let lastMicrosecond = 0;
   let lockQueue: Promise<unknown> = Promise.resolve();
 
@@ -42,8 +44,12 @@ export function createMemoryRecordRepository(recordsByAccountId: Map<string, Acc
         const accountRecords = recordsByAccountId.get(ownerId);
         if (!accountRecords) throw new AccountDeletedError();
         return callback({
+          usage: usageByAccountId.get(ownerId) ?? { recordBytes: 0, photoBytes: 0 },
           findRecords: (keys) => findRecords(ownerId, keys),
-          saveRecords: (records) => saveRecords(accountRecords, records),
+          saveRecords(records, nextUsage) {
+            usageByAccountId.set(ownerId, nextUsage);
+            return saveRecords(accountRecords, records);
+          },
         });
       });
       lockQueue = result.catch(() => undefined);
@@ -64,6 +70,13 @@ export function createMemoryRecordRepository(recordsByAccountId: Map<string, Acc
           .filter(({ record }) => record.remotePath && record.deletedAt && record.deletedAt < deletedBefore)
           .map(({ record }) => ({ ownerId, id: record.id })),
       );
+    },
+
+    async listPhotoIdsByOwner() {
+      return [...recordsByAccountId].map(([ownerId, accountRecords]) => {
+        const photoChanges = [...accountRecords.values()].filter(({ record }) => record.recordType === 'photo');
+        return { ownerId, photoIds: photoChanges.map(({ record }) => record.id) };
+      });
     },
   };
 }

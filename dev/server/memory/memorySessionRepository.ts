@@ -42,5 +42,11 @@ export function createMemorySessionRepository(sessionsById: Map<string, StoredSe
         if (session.expiresAt <= currentTime) sessionsById.delete(session.id);
       }
     },
+
+    async deleteAllSessions() {
+      const sessionCount = sessionsById.size;
+      sessionsById.clear();
+      return sessionCount;
+    },
   };
 }
