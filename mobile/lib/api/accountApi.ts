@@ -1,4 +1,5 @@
 import type { ApiSchemas, PullResponse, PushResponse, SyncRecord } from '../../types/api';
+import { ApiError } from './apiError';
 import { createAuthorizedHttpClient, type AuthorizationOptions } from './authorizedHttpClient';
 import { createFileUploadAdapter, type FileSender } from './fileUploadAdapter';
 
@@ -37,6 +38,8 @@ export function createAccountApi(options: AuthorizationOptions): AccountApi {
         adapter: createFileUploadAdapter(sendFile),
         timeout: PHOTO_TIMEOUT_MS,
       });
+      // A native upload reports no headers, so a captive portal's page arrives here as a success.
+      if (!response.data.remotePath) throw new ApiError('unexpected_response', 'Upload response has no remotePath');
       return response.data.remotePath;
     },
 

@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import type { Adapters } from '../adapters/adapters';
 import type { PhotoFiles } from '../adapters/photoFiles';
 import { createAccountApi, type AccountApi } from '../api/accountApi';
@@ -44,7 +45,10 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
   const authApi = createAuthApi(apiUrl);
   const databases = createAccountDatabases(adapters.databaseFiles);
   const stateStore = createStore<AuthState>(() => ({ status: 'loading' }));
+  // Serializes writes to tokenStorage, so that a refresh cannot store its tokens after sign-out has cleared them.
+  const enqueueStorageTask = createTaskQueue();
   let sessionController = new AbortController();
+  let deletionRequest = Promise.resolve();
 
   function setState(state: AuthState): void {
     stateStore.setState(state, true);
@@ -52,12 +56,16 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
 
   function startSession({ email, ...tokens }: Credentials, database: RootDatabase): void {
     sessionController = new AbortController();
+    const { signal } = sessionController;
     const api = createAccountApi({
       apiUrl,
       tokens,
-      signal: sessionController.signal,
-      saveTokens: (nextTokens) => saveTokens(tokenStorage, nextTokens),
-      onSessionExpired: () => void endSession(email),
+      signal,
+      saveTokens: (nextTokens) =>
+        enqueueStorageTask(async () => {
+          if (!signal.aborted) await saveTokens(tokenStorage, nextTokens);
+        }),
+      onSessionExpired: () => void expireSession(email, signal),
     });
     const photoFiles = adapters.openPhotoFiles(tokens.accountId);
     const syncEngine = createSyncEngine({ database, api, photoFiles });
@@ -67,10 +75,28 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
     });
   }
 
-  async function endSession(expiredEmail: string | null): Promise<void> {
-    await clearCredentials(tokenStorage);
+  function stopSession(expiredEmail: string | null): void {
     sessionController.abort();
     setState({ status: 'signedOut', expiredEmail });
+  }
+
+  /** Rejects, and keeps the session, when its credentials cannot be removed. */
+  function endSession(): Promise<void> {
+    return enqueueStorageTask(async () => {
+      await clearCredentials(tokenStorage);
+      stopSession(null);
+    });
+  }
+
+  async function expireSession(email: string, signal: AbortSignal): Promise<void> {
+    // Deleting the account revokes the session. Aborting that request would leave the account's data on this device.
+    await deletionRequest.catch(() => undefined);
+    await enqueueStorageTask(async () => {
+      if (signal.aborted) return;
+      // The tokens are already invalid, so a failure to remove them must not prevent signing in again.
+      await clearCredentials(tokenStorage).catch(() => undefined);
+      stopSession(email);
+    });
   }
 
   return {
@@ -85,7 +111,7 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
         const { hasSignedIn } = await getSyncMetadata(database);
         // The iOS keychain can survive reinstalling the app; the database cannot.
         if (hasSignedIn) startSession(credentials, database);
-        else await endSession(null);
+        else await endSession();
       } catch (error) {
         console.error('Failed to restore the session', error);
         setState({ status: 'failed' });
@@ -98,24 +124,28 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
       const credentials = { ...(await authApi.verifyCode({ email, code })), email };
       const database = await databases.getDatabase(credentials.accountId);
       await resetSyncState(database);
-      await saveCredentials(tokenStorage, credentials);
+      await enqueueStorageTask(() => saveCredentials(tokenStorage, credentials));
       startSession(credentials, database);
     },
 
     async signOut() {
       const refreshToken = await tokenStorage.getValue('refreshToken');
-      await endSession(null);
+      await endSession();
       // Sign-out must work offline. A session that cannot be revoked expires unused.
       if (refreshToken) authApi.revokeSession({ refreshToken }).catch(() => undefined);
       await adapters.sharing.deleteSharedFiles();
     },
 
     async deleteAccount({ accountId, api, photoFiles }) {
-      await api.deleteAccount();
-      await endSession(null);
-      await databases.deleteDatabase(accountId);
-      await photoFiles.deleteAllFiles();
-      await adapters.sharing.deleteSharedFiles();
+      deletionRequest = api.deleteAccount();
+      await deletionRequest;
+      await endSession();
+      // Started together, so that one failure does not prevent the others.
+      await Promise.all([
+        databases.deleteDatabase(accountId),
+        photoFiles.deleteAllFiles(),
+        adapters.sharing.deleteSharedFiles(),
+      ]);
     },
   };
 }

@@ -1,14 +1,14 @@
 import type { RecordType } from '../../types/records';
 import { formatCount } from './labels';
 
-/** A record that the server rejected, or a photo whose upload ran out of retries. */
+/** A record that the server rejected, or a photo whose upload failed. */
 export interface FailedItem {
   recordType: RecordType;
   id: string;
   /** The record's name or category, else the name of its client. */
   name: string | null;
   reportId: string | null;
-  /** The server's message, "<field>: <reason>"; null for a failed upload. */
+  /** The server's message, "<field>: <reason>"; null for an upload that ran out of retries. */
   syncError: string | null;
 }
 
@@ -63,7 +63,13 @@ function findFieldLabel(syncError: string): string | null {
   return FIELD_LABELS[fieldName] ?? fieldName.replace(/[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
 }
 
-export function describeFailureReason({ syncError }: FailedItem): string {
+export function isOverStorageLimit({ syncError }: FailedItem): boolean {
+  return syncError?.startsWith('storage:') ?? false;
+}
+
+export function describeFailureReason(item: FailedItem): string {
+  const { syncError } = item;
+  if (isOverStorageLimit(item)) return 'Your backup is full, so this is only on this phone.';
   if (syncError === null) return 'The upload didn’t go through after several tries.';
   const fieldLabel = findFieldLabel(syncError);
   return fieldLabel

@@ -44,11 +44,23 @@ export function markPhotoUploaded(database: Database, photoId: string, remotePat
   );
 }
 
+/** For a refusal that an automatic retry cannot change. `message` is the server's. */
+export function markUploadRefused(database: Database, photoId: string, message: string): Promise<void> {
+  return database.writeTable(
+    'photos',
+    `UPDATE photos
+     SET queueState = 'failed', syncError = ?
+     WHERE id = ?`,
+    [message, photoId],
+  );
+}
+
 export function retryPhotoUploads(database: Database, photoIds: string[]): Promise<void> {
   return database.writeTable(
     'photos',
     `UPDATE photos
-     SET queueState = 'local', uploadFailureCount = 0, nextUploadTime = 0
+     SET queueState = 'local', uploadFailureCount = 0, nextUploadTime = 0,
+         syncError = iif(syncState = 'error', syncError, NULL)
      WHERE id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(photoIds)],
   );

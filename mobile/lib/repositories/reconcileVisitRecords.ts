@@ -32,10 +32,18 @@ interface ExpectedIncome {
   reportId: string | null;
 }
 
+/** Excludes rejected reports: other devices lack that version, so they would revert each repair indefinitely. */
+const REPAIR_SCOPE: ReconcileScope = {
+  reportCondition: `report.syncState != 'error'`,
+  appointmentCondition: `appointment.id NOT IN (
+    SELECT appointmentId FROM visitReports WHERE syncState = 'error' AND appointmentId IS NOT NULL
+  )`,
+  parameters: [],
+  origin: 'repair',
+};
+
 function buildScope(reportIds: string[] | 'all'): ReconcileScope {
-  if (reportIds === 'all') {
-    return { reportCondition: 'true', appointmentCondition: 'true', parameters: [], origin: 'repair' };
-  }
+  if (reportIds === 'all') return REPAIR_SCOPE;
   const reportCondition = 'report.id IN (SELECT value FROM json_each(?))';
   return {
     reportCondition,

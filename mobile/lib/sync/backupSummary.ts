@@ -1,5 +1,5 @@
 import { formatDistanceStrict } from 'date-fns';
-import { countWaitingItems, type BackupStatus } from '../domain/backup';
+import { countWaitingItems, isOverStorageLimit, type BackupStatus } from '../domain/backup';
 import { formatCount } from '../domain/labels';
 import type { SyncFailure, SyncProgress, SyncStatus } from './syncStatus';
 
@@ -22,6 +22,7 @@ export function describeProgress({ completedCount, totalCount }: SyncProgress): 
 
 export function getBackupHeadline(backup: BackupStatus, { progress, failure }: SyncStatus): BackupHeadline {
   if (progress) return { state: 'transferring', title: describeProgress(progress).title };
+  if (backup.failedItems.some(isOverStorageLimit)) return { state: 'failed', title: 'Your backup is full' };
   if (backup.failedItems.length > 0) {
     return { state: 'failed', title: `${formatCount(backup.failedItems.length, 'item')} not backed up` };
   }

@@ -1,10 +1,11 @@
 import type { PhotoFiles } from '../adapters/photoFiles';
 import type { AccountApi } from '../api/accountApi';
-import { hasErrorCode } from '../api/apiError';
+import { ApiError, hasErrorCode } from '../api/apiError';
 import type { Database } from '../database/database';
 import {
   findNextQueuedPhoto,
   markPhotoUploaded,
+  markUploadRefused,
   requeueInterruptedUploads,
   saveQueueState,
   type QueuedPhoto,
@@ -40,8 +41,12 @@ async function uploadPhoto(
     await markPhotoUploaded(database, photo.id, remotePath);
     return 'uploaded';
   } catch (error) {
-    // A slow or absent connection consumes no retry. The photo moves to the end of the queue.
-    if (hasErrorCode(error, 'timeout') || !(await api.isServerAvailable())) {
+    if (error instanceof ApiError && error.code === 'storage_limit_exceeded') {
+      await markUploadRefused(database, photo.id, error.message);
+      return 'failed';
+    }
+    // A failure that does not concern this photo consumes no retry. The photo moves to the end of the queue.
+    if (hasErrorCode(error, 'timeout', 'rate_limited', 'unauthorized') || !(await api.isServerAvailable())) {
       await saveQueueState(database, { ...photo, nextUploadTime: database.getDeviceTime() });
       return 'offline';
     }
