@@ -15,6 +15,14 @@ export function defineAccountTests(test, expect) {
     expect(await server.request[method](path)).toMatchObject({ status: 401, body: { code: 'unauthorized' } });
   });
 
+  test('a token whose account id was altered gets a 401', async ({ server, account }) => {
+    const [header, payload, signature] = (await server.signIn()).accessToken.split('.');
+    const claims = { ...JSON.parse(Buffer.from(payload, 'base64url').toString()), sub: account.accountId };
+    const alteredToken = [header, Buffer.from(JSON.stringify(claims)).toString('base64url'), signature].join('.');
+
+    expect((await server.request.get('/sync/pull').auth(alteredToken, { type: 'bearer' })).status).toBe(401);
+  });
+
   test('another account pulls nothing', async ({ server, account }) => {
     await account.pushRecords([buildRecord('client')]);
 

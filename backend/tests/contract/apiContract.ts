@@ -1,5 +1,6 @@
 import { startTestServer } from '../support/testServer.js';
 import { defineAccountTests } from './accountContract.js';
+import { defineLimitTests } from './limitContract.js';
 import { definePhotoTests } from './photoContract.js';
 import { defineSessionTests } from './sessionContract.js';
 import { defineSignInTests } from './signInContract.js';
@@ -28,5 +29,6 @@ export function defineApiContract(vitest, getStorage) {
   describe('sync', () => defineSyncTests(test, expect));
   describe('validation', () => defineValidationTests(test, expect));
   describe('photos', () => definePhotoTests(test, expect));
+  describe('limits', () => defineLimitTests(test, expect));
   describe('accounts', () => defineAccountTests(test, expect));
 }
