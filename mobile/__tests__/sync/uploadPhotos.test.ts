@@ -52,6 +52,8 @@ test('a failing upload is retried three times with backoff and then marked faile
 test.each([
   ['offline', 'unreachable', false],
   ['slow', 'timeout', true],
+  ['rate limited', 'rate_limited', true],
+  ['unauthorized', 'unauthorized', true],
 ])('an attempt while the connection is %s consumes no retry', async (_description, errorCode, isServerAvailable) => {
   api.uploadPhoto.mockRejectedValue(new ApiError(errorCode, 'Upload failed'));
   api.isServerAvailable.mockResolvedValue(isServerAvailable);
