@@ -1,4 +1,4 @@
-import { createHash, createSecretKey, randomBytes } from 'node:crypto';
+import { createHash, randomBytes, subtle } from 'node:crypto';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
@@ -8,6 +8,7 @@ import type { Session } from './sessionRepository.js';
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
 const JWT_ALGORITHM = 'HS256';
+const HMAC_ALGORITHM = { name: 'HMAC', hash: 'SHA-256' };
 
 export interface SessionService {
   startSession(accountId: string): Promise<Tokens>;
@@ -27,7 +28,8 @@ function hashToken(token: string): string {
 
 export function createSessionService({ repositories, jwtSecret, getCurrentTime }: Dependencies): SessionService {
   const { sessions } = repositories;
-  const signingKey = createSecretKey(jwtSecret, 'utf8');
+  // Given any other key type, jose imports the key again for each token.
+  const signingKey = subtle.importKey('raw', Buffer.from(jwtSecret), HMAC_ALGORITHM, false, ['sign', 'verify']);
 
   function getExpirationTime(lifetimeMs: number): Date {
     return new Date(getCurrentTime().getTime() + lifetimeMs);
@@ -38,14 +40,14 @@ export function createSessionService({ repositories, jwtSecret, getCurrentTime }
       .setProtectedHeader({ alg: JWT_ALGORITHM })
       .setSubject(session.accountId)
       .setExpirationTime(getExpirationTime(ACCESS_TOKEN_LIFETIME_MS))
-      .sign(signingKey);
+      .sign(await signingKey);
     return { accessToken, refreshToken, accountId: session.accountId };
   }
 
   async function decodeAccessToken(accessToken: string): Promise<Session> {
     try {
       const options = { algorithms: [JWT_ALGORITHM], currentDate: getCurrentTime() };
-      const { payload } = await jwtVerify<{ sid: string; sub: string }>(accessToken, signingKey, options);
+      const { payload } = await jwtVerify<{ sid: string; sub: string }>(accessToken, await signingKey, options);
       return { id: payload.sid, accountId: payload.sub };
     } catch (cause) {
       throw new HttpError('unauthorized', 'accessToken: invalid or expired', { cause });

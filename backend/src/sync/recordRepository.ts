@@ -147,14 +147,17 @@ export function createRecordRepository(pool: pg.Pool): RecordRepository {
 
     async listChanges(ownerId, afterCursor, limit) {
       // The cursor is formatted in SQL, because a JavaScript Date drops its microseconds.
-      const result = await pool.query<RecordRow & { cursor: string }>(
-        `SELECT ${RECORD_COLUMNS}, to_char(sync_cursor AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') AS cursor
+      // The subquery hides the limit from the planner, which for an underestimated account would otherwise sort
+      // all remaining rows for every page. The name prepares the statement, which every device runs each minute.
+      const result = await pool.query<RecordRow & { cursor: string }>({
+        name: 'listChanges',
+        text: `SELECT ${RECORD_COLUMNS}, to_char(sync_cursor AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') AS cursor
          FROM records
          WHERE owner_id = $1 AND sync_cursor > $2
          ORDER BY sync_cursor
-         LIMIT $3`,
-        [ownerId, afterCursor, limit],
-      );
+         LIMIT (SELECT $3::integer)`,
+        values: [ownerId, afterCursor, limit],
+      });
       return result.rows.map(({ cursor, ...row }) => ({ record: convertToRecord(row), cursor }));
     },
 
