@@ -1,26 +1,36 @@
+import type { PullResponse } from '../../types/api';
 import type { AccountApi } from '../api/accountApi';
 import type { Database } from '../database/database';
 import { getSyncMetadata, updateSyncMetadata } from '../database/syncMetadata';
 import { computeServerOffset, storeServerRecords } from './serverRecords';
 import type { ProgressListener } from './syncStatus';
 
-/** Stores every page after the cursor. Pending and rejected rows are skipped: their push returns the winner. */
+type Page = PullResponse & { serverOffsetMs: number };
+
+async function fetchPage(database: Database, api: AccountApi, cursor: string | null): Promise<Page> {
+  const response = await api.pullRecords(cursor);
+  return { ...response, serverOffsetMs: computeServerOffset(database, response.serverTime) };
+}
+
+/** Pending and rejected rows are skipped: their push returns the winner. */
+function storePage(database: Database, { records, cursor, hasMore, serverOffsetMs }: Page): Promise<void> {
+  return database.runTransaction(async (database) => {
+    await storeServerRecords(database, records, (localVersion) => localVersion.syncState === 'synced');
+    await updateSyncMetadata(database, { cursor, serverOffsetMs });
+    if (!hasMore) await updateSyncMetadata(database, { lastSyncTime: database.getDeviceTime() });
+  });
+}
+
+/** Stores every page after the cursor, in order. The next page downloads while the current one is stored. */
 export async function pullChanges(database: Database, api: AccountApi, onProgress: ProgressListener): Promise<void> {
-  let { cursor } = await getSyncMetadata(database);
+  const { cursor } = await getSyncMetadata(database);
+  let page = await fetchPage(database, api, cursor);
   let completedCount = 0;
-  let hasMore = true;
 
-  while (hasMore) {
-    const page = await api.pullRecords(cursor);
-    const serverOffsetMs = computeServerOffset(database, page.serverTime);
-    await database.runTransaction(async (database) => {
-      await storeServerRecords(database, page.records, (localVersion) => localVersion.syncState === 'synced');
-      await updateSyncMetadata(database, { cursor: page.cursor, serverOffsetMs });
-      if (!page.hasMore) await updateSyncMetadata(database, { lastSyncTime: database.getDeviceTime() });
-    });
-
-    ({ cursor, hasMore } = page);
+  while (page.hasMore) {
     completedCount += page.records.length;
-    if (hasMore) onProgress({ direction: 'download', completedCount, totalCount: null });
+    [, page] = await Promise.all([storePage(database, page), fetchPage(database, api, page.cursor)]);
+    onProgress({ direction: 'download', completedCount, totalCount: null });
   }
+  await storePage(database, page);
 }

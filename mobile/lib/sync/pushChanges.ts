@@ -1,4 +1,4 @@
-import type { SyncRecord } from '../../types/api';
+import type { PushResponse, SyncRecord } from '../../types/api';
 import type { AccountApi } from '../api/accountApi';
 import type { Database } from '../database/database';
 import { getTableName } from '../database/recordTables';
@@ -7,6 +7,8 @@ import { hasPendingRecords, listPendingRecords } from './pendingRecords';
 import { computeServerOffset, storeServerRecords } from './serverRecords';
 import { splitIntoBatches } from './splitIntoBatches';
 import type { ProgressListener } from './syncStatus';
+
+type BatchResult = PushResponse & { batch: SyncRecord[]; serverOffsetMs: number };
 
 function formatRecordKey({ recordType, id }: SyncRecord): string {
   return `${recordType}/${id}`;
@@ -24,9 +26,13 @@ function markRecordRejected(database: Database, sentRecord: SyncRecord, message:
   );
 }
 
-async function pushBatch(database: Database, api: AccountApi, batch: SyncRecord[]): Promise<void> {
-  const { records, rejectedRecords, serverTime } = await api.pushRecords(batch);
-  const serverOffsetMs = computeServerOffset(database, serverTime);
+async function sendBatch(database: Database, api: AccountApi, batch: SyncRecord[]): Promise<BatchResult> {
+  const response = await api.pushRecords(batch);
+  return { ...response, batch, serverOffsetMs: computeServerOffset(database, response.serverTime) };
+}
+
+async function storeBatchResult(database: Database, result: BatchResult): Promise<void> {
+  const { batch, records, rejectedRecords, serverOffsetMs } = result;
   const sentTimestamps = new Map(batch.map((record) => [formatRecordKey(record), record.updatedAt]));
 
   await database.runTransaction(async (database) => {
@@ -44,17 +50,22 @@ async function pushBatch(database: Database, api: AccountApi, batch: SyncRecord[
   });
 }
 
-/** Sends one snapshot of the pending rows in sequential batches, and stops at the first failed request. */
+/**
+ * Sends one snapshot of the pending rows in sequential requests, and stops at the first that fails. The next batch
+ * uploads while the result of the current one is stored.
+ */
 export async function pushChanges(database: Database, api: AccountApi, onProgress: ProgressListener): Promise<void> {
   if (!(await hasPendingRecords(database))) return;
 
   const pendingRecords = await listPendingRecords(database);
   let completedCount = 0;
+  let result: BatchResult | undefined;
   for (const batch of splitIntoBatches(pendingRecords)) {
-    await pushBatch(database, api, batch);
-    completedCount += batch.length;
-    if (completedCount < pendingRecords.length) {
+    if (batch.length < pendingRecords.length) {
       onProgress({ direction: 'upload', completedCount, totalCount: pendingRecords.length });
     }
+    [, result] = await Promise.all([result && storeBatchResult(database, result), sendBatch(database, api, batch)]);
+    completedCount += batch.length;
   }
+  if (result) await storeBatchResult(database, result);
 }
