@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useExportRunner, type InteractiveExportTask } from '../../hooks/useExport';
+import { useExportRunner, type InteractiveExportTask } from '../../hooks/useExportRunner';
 import { useSheet } from '../../hooks/useSheet';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -7,6 +7,8 @@ import { Card } from '../ui/Card';
 import { LabeledProgress } from '../ui/LabeledProgress';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { TextButton } from '../ui/TextButton';
+import { MissingPhotoList } from './MissingPhotoList';
 
 interface ExportSheetProps {
   title: string;
@@ -24,29 +26,33 @@ const FAILURE_MESSAGE = {
 
 export function ExportSheet({ title, actionLabel, runExport, onClose, children }: ExportSheetProps): ReactNode {
   const sheet = useSheet(onClose);
-  const { progress, hasFailed, startExport, cancelExport } = useExportRunner(async (task) => {
+  const { state, startExport, cancelExport } = useExportRunner(async (task) => {
     await runExport(task);
     sheet.closeSheet();
   });
 
-  const footer = progress ? (
-    <Button label="Cancel export" variant="secondary" isDisabled={progress.fraction === 1} onPress={cancelExport} />
-  ) : (
-    <Button label={actionLabel} icon="share-outline" onPress={startExport} />
-  );
+  const footer =
+    state.status === 'incomplete' ? (
+      <Button label="Share anyway" icon="share-outline" onPress={state.resumeExport} />
+    ) : (
+      <Button label={actionLabel} icon="share-outline" isLoading={state.status === 'running'} onPress={startExport} />
+    );
 
   return (
     <Sheet controller={sheet} title={title} footer={footer}>
-      {hasFailed && <Banner color="danger" icon="alert-circle" messages={[FAILURE_MESSAGE]} />}
-      {progress ? (
-        <Card>
-          <LabeledProgress {...progress} />
-          <Text variant="caption" color="secondaryText">
-            Keep Dermafolio open until the file is ready.
-          </Text>
-        </Card>
-      ) : (
-        children
+      {state.status === 'failed' && <Banner color="danger" icon="alert-circle" messages={[FAILURE_MESSAGE]} />}
+      {(state.status === 'idle' || state.status === 'failed') && children}
+      {state.status === 'incomplete' && <MissingPhotoList photos={state.missingPhotos} />}
+      {state.status === 'running' && (
+        <>
+          <Card>
+            <LabeledProgress {...state.progress} />
+            <Text variant="caption" color="secondaryText">
+              Keep Dermafolio open until the file is ready.
+            </Text>
+          </Card>
+          <TextButton label="Cancel export" isDisabled={state.progress.fraction === 1} onPress={cancelExport} />
+        </>
       )}
     </Sheet>
   );

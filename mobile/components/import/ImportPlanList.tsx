@@ -20,7 +20,7 @@ const GROUPS = [
   { name: 'newRows', label: 'New', emptyTitle: 'Nothing to add', emptyMessage: 'There’s nothing new in this list.' },
   {
     name: 'existingRows',
-    label: 'Already there',
+    label: 'Existing',
     emptyTitle: 'No duplicates',
     emptyMessage: 'You don’t have any of these yet.',
   },
@@ -79,7 +79,7 @@ export function ImportPlanList({ plan, rowLabel, choices, onChangeChoices, heade
           </ChipGroup>
           {group.name === 'existingRows' && rows.length > 0 && (
             <Text variant="caption" color="secondaryText">
-              These aren’t added again, and what you’ve saved stays as it is.
+              Already there, so they’re left as they are.
             </Text>
           )}
         </View>

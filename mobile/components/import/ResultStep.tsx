@@ -22,7 +22,7 @@ export function ResultStep({ completedImport, onOpenTab, onUndone }: ResultStepP
         icon="checkmark-done"
         color="success"
         title={`${formatCount(ids.length, recordType)} imported`}
-        message="You can also undo this later from Settings › Import, until you close the app."
+        message="Until you close the app, you can also undo this under Import in Settings."
         action={{ label: `Open ${tabName}`, isDisabled: isUndoing, onPress: () => onOpenTab(tabName) }}
         secondaryAction={{ label: 'Undo import', isLoading: isUndoing, onPress: undoImport }}
       />

@@ -12,6 +12,7 @@ import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { ScrollContent } from '../ui/ScrollContent';
 import { StackHeader } from '../ui/StackHeader';
+import { TextButton } from '../ui/TextButton';
 import { FormatQuestionCard } from './FormatQuestionCard';
 import { ImportPlanList } from './ImportPlanList';
 
@@ -31,6 +32,7 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
   const plan = planQuery.data;
   const question = plan?.question;
   const isTable = loadedSource.source.kind === 'table';
+  const matchedColumnCount = options.columnRoles.filter(isFieldRole).length;
   const isAwaitingAnswer = Boolean(question && options[question.optionName] === undefined);
   // Placeholder data was read with the previous answer.
   const isPlanReady = plan !== undefined && !planQuery.isPlaceholderData && !isAwaitingAnswer;
@@ -42,17 +44,11 @@ export function ReviewStep(props: ReviewStepProps): ReactNode {
         <Row
           leading={<IconTile icon={isTable ? 'document-text-outline' : 'people-outline'} />}
           title={loadedSource.title}
-          subtitle="Nothing is added until you tap Import"
+          subtitle={
+            isTable ? `${formatCount(matchedColumnCount, 'column')} matched` : 'Nothing is added until you tap Import'
+          }
+          trailing={isTable && <TextButton label="Edit" accessibilityLabel="Edit columns" onPress={onEditColumns} />}
         />
-        {isTable && (
-          <Row
-            icon="swap-horizontal-outline"
-            title="Columns"
-            value={`${options.columnRoles.filter(isFieldRole).length} matched`}
-            hasChevron
-            onPress={onEditColumns}
-          />
-        )}
       </RowGroup>
       {question && (
         <FormatQuestionCard

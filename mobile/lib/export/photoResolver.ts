@@ -1,19 +1,10 @@
 import { ApiError, hasErrorCode } from '../api/apiError';
 import type { Session } from '../auth/authService';
 import { resolvePhotoUri, type PhotoSource } from '../sync/resolvePhotoUri';
-import { assertNotAborted } from './exportTask';
+import { runUntilAborted } from './exportTask';
 
 /** After that many, the remaining photos come from this device only, instead of each waiting for its timeout. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
-
-/** Resolves with null as soon as `signal` aborts, because a download cannot be interrupted. */
-function resolveUnlessAborted<Result>(promise: Promise<Result>, signal: AbortSignal): Promise<Result | null> {
-  return new Promise((resolve, reject) => {
-    const handleAbort = (): void => resolve(null);
-    signal.addEventListener('abort', handleAbort);
-    promise.then(resolve, reject).finally(() => signal.removeEventListener('abort', handleAbort));
-  });
-}
 
 /**
  * Returns a function that gives the local URI of a photo's full-size file, or null if it cannot be fetched. That
@@ -39,10 +30,5 @@ export function createPhotoResolver(
     }
   }
 
-  return async function resolveUri(photo) {
-    assertNotAborted(signal);
-    const uri = await resolveUnlessAborted(findUri(photo), signal);
-    assertNotAborted(signal);
-    return uri;
-  };
+  return (photo) => runUntilAborted(() => findUri(photo), signal);
 }

@@ -1,19 +1,15 @@
-import type { Photo } from '../../types/records';
 import { processInChunks, yieldToEventLoop } from '../../utils/chunks';
 import type { Session } from '../auth/authService';
-import { findRecord } from '../database/recordRows';
 import { getTableName, RECORD_TYPES } from '../database/recordTables';
 import { joinDetails } from '../domain/labels';
 import type { DecimalSeparator } from '../domain/money';
 import { describePhoto } from '../domain/photos';
-import { getPracticeRecords } from '../repositories/exports';
+import { findPhotoSource, getPracticeRecords } from '../repositories/exports';
 import { assignPhotoPaths, createClientNameLookup, type ArchiveRecords } from './archivePhotos';
 import { listCsvBuilders } from './archiveTables';
-import { assertNotAborted, formatPhotoProgress, type ExportTask } from './exportTask';
+import { assertNotAborted, formatPhotoProgress, type ExportTask, type MissingPhoto } from './exportTask';
 import { createPhotoResolver } from './photoResolver';
 import { createZipWriter } from './zipWriter';
-
-const MISSING_PHOTOS_FILE_NAME = 'missing-photos.txt';
 
 interface ArchiveOptions {
   decimalSeparator: DecimalSeparator;
@@ -47,13 +43,13 @@ function listTextFiles(records: ArchiveRecords, decimalSeparator: DecimalSeparat
   return [...csvFiles, ...jsonFiles];
 }
 
-/** Streams the practice as a zip archive, one photo at a time. Returns a description of each photo that it lacks. */
+/** Streams the practice as a zip archive, one photo at a time. Returns the photos that it could not fetch. */
 export async function writeArchive(
   session: Pick<Session, 'database' | 'api' | 'photoFiles'>,
   { decimalSeparator, includesPhotos }: ArchiveOptions,
   { signal, onProgress }: ExportTask,
   appendChunk: (chunk: Uint8Array) => void,
-): Promise<string[]> {
+): Promise<MissingPhoto[]> {
   const records = await assignPhotoPaths(await getPracticeRecords(session.database));
   const textFiles = listTextFiles(records, decimalSeparator);
   const photos = includesPhotos ? records.photo : [];
@@ -68,20 +64,19 @@ export async function writeArchive(
 
   const resolveUri = createPhotoResolver(session, signal);
   const getClientName = createClientNameLookup(records);
-  const missingPhotos: string[] = [];
-  for (const [index, { id, file }] of photos.entries()) {
+  const missingPhotos: MissingPhoto[] = [];
+  for (const [index, photo] of photos.entries()) {
     onProgress({ label: formatPhotoProgress(index, photos.length), fraction: (textFiles.length + index) / entryCount });
     // The snapshot lacks the file's location, which an upload can change during a long export.
-    const photo = (await findRecord(session.database, 'photo', id)) as Photo;
-    const uri = await resolveUri(photo);
-    if (uri) zipWriter.addBinaryFile(file, await session.photoFiles.readFile(uri));
-    else missingPhotos.push(joinDetails(getClientName(photo.clientId), describePhoto(photo)));
+    const photoSource = await findPhotoSource(session.database, photo.id);
+    const uri = photoSource && (await resolveUri(photoSource));
+    if (uri) zipWriter.addBinaryFile(photo.file, await session.photoFiles.readFile(uri));
+    else missingPhotos.push({ clientName: getClientName(photo.clientId), description: describePhoto(photo) });
     await yieldToEventLoop();
   }
 
-  if (missingPhotos.length > 0) await zipWriter.addTextFile(MISSING_PHOTOS_FILE_NAME, [missingPhotos.join('\r\n')]);
-  assertNotAborted(signal);
+  const missingLines = missingPhotos.map(({ clientName, description }) => joinDetails(clientName, description));
+  if (missingLines.length > 0) await zipWriter.addTextFile('missing-photos.txt', [missingLines.join('\r\n')]);
   zipWriter.finishArchive();
-  onProgress({ label: 'Ready to share', fraction: 1 });
   return missingPhotos;
 }

@@ -1,7 +1,7 @@
 import { codes as listCurrencyCodes } from 'currency-codes';
 import { AMOUNT_UPPER_BOUND } from '../domain/limits';
 import { parseDecimal, type DecimalSeparator } from '../domain/money';
-import { buildExcerpt, isMissingValue } from './cellText';
+import { buildExcerpt, isMissingValue, isScientificNotation } from './cellText';
 import { ImportError } from './importError';
 
 const CURRENCY_WORDS = ['euros?', 'zł', 'kč', 'kr', 'fr', 'ft', 'lei', 'tl', 'rs?', 'руб', 'р', 'грн', 'лв'];
@@ -25,7 +25,9 @@ function removeCurrency(text: string): string {
 }
 
 export function parseAmountText(text: string, decimalSeparator: DecimalSeparator): number | null {
-  return /^free$/i.test(text) ? 0 : parseDecimal(removeCurrency(text), decimalSeparator);
+  if (/^free$/i.test(text)) return 0;
+  if (isScientificNotation(text)) return Number(text.replace(',', '.'));
+  return parseDecimal(removeCurrency(text), decimalSeparator);
 }
 
 /** Returns the separator that `text` proves, 'ambiguous' if the separator changes its value, and otherwise null. */

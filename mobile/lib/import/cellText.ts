@@ -27,6 +27,11 @@ export function isMissingValue(text: string): boolean {
   return PLACEHOLDER_PATTERN.test(text);
 }
 
+/** How a spreadsheet shortens a very large or very small number: "4.91721E+11". */
+export function isScientificNotation(text: string): boolean {
+  return /^\d([.,]\d+)?e[+-]?\d+$/i.test(text);
+}
+
 export function buildExcerpt(...parts: string[]): string {
   const text = parts.filter(Boolean).join(', ').replace(/\s+/g, ' ');
   return cleanText(text.length > MAX_EXCERPT_LENGTH ? `${text.slice(0, MAX_EXCERPT_LENGTH)}…` : text);

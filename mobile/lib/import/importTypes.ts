@@ -67,7 +67,7 @@ export interface RecordResult {
   warnings: string[];
   /** The part of a client's notes that mentions an allergy. */
   allergyMention?: string;
-  /** The row's identifier in the application that wrote the file. */
+  /** Rows with different ids are never duplicates of each other. */
   sourceId?: string;
 }
 

@@ -17,7 +17,7 @@ import type {
   SkippedRow,
   TableSource,
 } from './importTypes';
-import { isIdHeader, matchHeaders } from './matchHeaders';
+import { matchHeaders } from './matchHeaders';
 import { readClientCells } from './readClientCells';
 import { selectRecordRows } from './selectRecordRows';
 import { createTableColumns } from './tableColumns';
@@ -62,7 +62,7 @@ async function parseContacts(source: ContactSource, { today }: ParseContext): Pr
 
 async function parseTable(source: TableSource, options: ImportOptions, context: ParseContext): Promise<ParsedSource> {
   const columns = createTableColumns(source, options);
-  const { recordRows, skippedRows } = selectRecordRows(source, options.hasHeader);
+  const { recordRows, skippedRows } = selectRecordRows(source, options.hasHeader, columns);
   const { dateOrder, decimalSeparator, question } = resolveColumnFormats(recordRows, columns, options, context.today);
   if (question && options[question.optionName] === undefined) return { rows: [], question };
 
@@ -77,9 +77,8 @@ async function parseTable(source: TableSource, options: ImportOptions, context: 
     }
   }
 
-  const idColumn = columns.all.find(({ header }) => isIdHeader(header));
   const rows = await mapInChunks(recordRows, ({ rowNumber, cells }) =>
-    parseRow(rowNumber, cells, () => ({ ...buildRecord(cells), sourceId: idColumn && cells[idColumn.index] })),
+    parseRow(rowNumber, cells, () => ({ ...buildRecord(cells), sourceId: columns.readId(cells) })),
   );
   return { rows: [...skippedRows, ...rows], question };
 }

@@ -1,14 +1,14 @@
 import type { ContactPhone } from '../adapters/contacts';
 import { MAX_NAME_LENGTH } from '../domain/limits';
+import { isScientificNotation } from './cellText';
 
 const MOBILE_LABEL_PATTERN = /mobi|cell?|iphone|handy|portable|m[oó]vil|kom[oó]rk|моб|сотов/i;
 const PREFERRED_LABEL_PATTERN = /^(primary|main)/i;
 const NON_VOICE_LABEL_PATTERN = /fax|pager|факс/i;
-/** A spreadsheet shortens a long number to "4.91721E+11", which loses digits. */
-const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?e\+?\d+$/i;
 
+/** A number in scientific notation has lost digits. */
 export function isValidPhone({ number }: ContactPhone): boolean {
-  return /\d/.test(number) && number.length <= MAX_NAME_LENGTH && !SCIENTIFIC_NOTATION_PATTERN.test(number);
+  return /\d/.test(number) && number.length <= MAX_NAME_LENGTH && !isScientificNotation(number);
 }
 
 /** The first mobile number, else the preferred one, else the first that is not a fax or a pager. */

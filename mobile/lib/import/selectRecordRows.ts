@@ -1,14 +1,15 @@
 import { buildExcerpt } from './cellText';
 import type { SkippedRow, TableRow, TableSource } from './importTypes';
-import { listDataRows } from './tableColumns';
+import { listDataRows, type TableColumns } from './tableColumns';
 
-const TOTAL_PATTERN = /^((sub|grand )?totals?|summe|gesamt|итого|всего)(:.*)?$/i;
-const COMMENT_PATTERN = /^(#\s|\/\/|[-=_]{3,}|(exported|generated|printed) (on|by|from|at|\d)|page \d+ of \d+$)/i;
+const TOTAL_PATTERN = /^((sub|grand )?totals?|summe|gesamt|итого|всего)(:\s*(\d.*)?)?$/i;
+const COMMENT_PATTERN = /^(#\s|\/\/|[-=_*`]{3,}|(exported|generated|printed) (on|by|from|at|\d)|page \d+ of \d+$)/i;
 
 /** Separates the rows that hold a record from titles, repeated headers, totals and misaligned rows. */
 export function selectRecordRows(
   source: TableSource,
   hasHeader: boolean,
+  columns: TableColumns,
 ): { recordRows: TableRow[]; skippedRows: SkippedRow[] } {
   const dataRows = listDataRows(source, hasHeader);
   const headers = source.firstRow.cells;
@@ -19,8 +20,10 @@ export function selectRecordRows(
     if (rowNumber < source.firstRow.rowNumber) return 'A title above the column names';
     if (hasHeader && headers.every((header, index) => header === cells[index])) return 'Repeats the column names';
     const firstValue = cells.find(Boolean) ?? '';
-    if (TOTAL_PATTERN.test(firstValue)) return 'A total';
-    if (COMMENT_PATTERN.test(firstValue)) return 'A comment or footer';
+    // A row with a name and an id is a record, whatever the name is.
+    const hasId = !['', firstValue].includes(columns.readId(cells));
+    if (!hasId && TOTAL_PATTERN.test(firstValue)) return 'A total';
+    if (!hasId && COMMENT_PATTERN.test(firstValue)) return 'A comment or footer';
     const surplusCells = cells.slice(headers.length);
     const isMisaligned = hasTrailingDelimiters ? surplusCells.some(Boolean) : surplusCells.length > 0;
     return isMisaligned ? 'More cells than columns. Put quotes around text that has a comma or semicolon' : null;

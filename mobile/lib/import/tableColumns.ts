@@ -1,7 +1,9 @@
 import { groupItems } from '../../utils/collections';
+import { joinDetails } from '../domain/labels';
 import { buildExcerpt, isMissingValue } from './cellText';
 import type { ColumnRole } from './columnRoles';
 import type { ImportOptions, TableRow, TableSource } from './importTypes';
+import { isIdHeader } from './matchHeaders';
 
 const SAMPLE_VALUE_COUNT = 3;
 
@@ -19,6 +21,8 @@ export interface TableColumns {
   getHeader(role: ColumnRole): string;
   /** Joins the values of several columns with line breaks. */
   readText(cells: string[], role: ColumnRole): string;
+  /** The row's identifier in the application that wrote the file; may be empty. */
+  readId(cells: string[]): string;
   /** One "Header: value" line for each `extra` column that has a value. */
   readExtraLines(cells: string[]): string[];
 }
@@ -28,10 +32,12 @@ export function createTableColumns({ firstRow }: TableSource, { hasHeader, colum
   const all = columnRoles.map((role, index) => ({ index, role, header: headers[index] ?? '' }));
   const columnsByRole = groupItems(all, (column) => column.role);
   const listColumns = (role: ColumnRole): TableColumn[] => columnsByRole.get(role) ?? [];
+  const idColumnIndex = headers.findIndex(isIdHeader);
 
   return {
     all,
     listColumns,
+    readId: (cells) => cells[idColumnIndex] ?? '',
     getHeader: (role) => listColumns(role)[0]?.header ?? '',
     readText: (cells, role) =>
       listColumns(role)
@@ -72,5 +78,5 @@ export function buildColumnSample(rows: TableRow[], columnIndex: number): string
     if (value) values.add(value);
     if (values.size === SAMPLE_VALUE_COUNT) break;
   }
-  return buildExcerpt(...values);
+  return buildExcerpt(joinDetails(...values));
 }

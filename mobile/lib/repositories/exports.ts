@@ -1,4 +1,4 @@
-import type { Appointment, Client, LocalRecord, Procedure, Product, RecordType } from '../../types/records';
+import type { Appointment, Client, LocalRecord, Photo, Procedure, Product, RecordType } from '../../types/records';
 import type { Database } from '../database/database';
 import { getTableName, listSyncedColumns, RECORD_TYPES } from '../database/recordTables';
 import type { Catalog } from '../domain/catalog';
@@ -43,6 +43,18 @@ export function getPracticeRecords(database: Database): Promise<PracticeRecords>
     for (const recordType of RECORD_TYPES) records[recordType] = await listExportedRecords(database, recordType);
     return records as PracticeRecords;
   });
+}
+
+export function findPhotoSource(
+  database: Database,
+  photoId: string,
+): Promise<Pick<Photo, 'id' | 'localUri' | 'remotePath'> | null> {
+  return database.getFirst(
+    `SELECT id, localUri, remotePath
+     FROM photos
+     WHERE id = ?`,
+    [photoId],
+  );
 }
 
 export async function getClientHistoryExport(database: Database, client: Client): Promise<ClientHistoryExport> {

@@ -63,7 +63,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
             <Row
               leading={<IconTile icon="people-outline" color="success" />}
               title="From your contacts"
-              subtitle="Pick who to add. Your contacts aren’t changed"
+              subtitle="Pick the people to add. Nothing in your contacts changes"
               maxLineCount={0}
               hasChevron
               isDisabled={isLoading}

@@ -16,6 +16,11 @@ function formatBirthday(date: ContactDate | undefined): string {
   return `${date.year ?? '-'}-${month}-${day}`;
 }
 
+/** "faxWork" becomes "fax work". */
+function formatLabel(label: string): string {
+  return label.replace(/([a-z]{3})([A-Z])/g, (_, word: string, letter: string) => `${word} ${letter.toLowerCase()}`);
+}
+
 function formatAddress({ street, city, state, region, postcode, country }: ExistingAddress): string {
   return [street, city, state ?? region, postcode, country].filter(Boolean).join(', ');
 }
@@ -44,7 +49,7 @@ export const nativeContacts: Contacts = {
     return contacts.map(({ id, fullName, phones, emails, addresses, birthday, dates, note }) => ({
       id,
       name: fullName ?? '',
-      phones: (phones ?? []).map(({ number, label }) => ({ number: number ?? '', label: label ?? '' })),
+      phones: (phones ?? []).map(({ number, label }) => ({ number: number ?? '', label: formatLabel(label ?? '') })),
       emails: (emails ?? []).flatMap((email) => email.address ?? []),
       addresses: (addresses ?? []).map(formatAddress),
       birthday: formatBirthday(birthday ?? dates?.find(({ label }) => label === 'birthday')?.date),

@@ -1,0 +1,163 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { renderScreen } from '../support/renderScreen';
+import { createTestAdapters } from '../support/testAdapters';
+import { createTestDatabase, insertRecord } from '../support/testDatabase';
+import { listActiveRows } from './importFixtures';
+
+let database;
+let adapters;
+
+beforeEach(async () => {
+  database = await createTestDatabase();
+  adapters = createTestAdapters();
+});
+
+async function pressControl(role, name) {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+async function chooseFile(text, byteCount = text.length) {
+  const pickedDocument = {
+    name: 'list.csv',
+    byteCount,
+    readContent: jest.fn(async () => Buffer.from(text)),
+    deleteCopy: jest.fn(),
+  };
+  adapters.documentPicker.pickDocument.mockResolvedValue(pickedDocument);
+  await renderScreen(database, 'Import', { recordType: 'client' }, adapters);
+  await pressControl('button', /From a file/);
+  return pickedDocument;
+}
+
+async function importOneClient() {
+  await pressControl('button', 'Import 1 client');
+  await screen.findByText('1 client imported');
+  return listActiveRows(database, 'clients');
+}
+
+function buildContact(name) {
+  return { id: name, name, phones: [], emails: [], addresses: [], birthday: '', notes: '' };
+}
+
+describe('a file', () => {
+  test('one tap copies an allergy from the notes', async () => {
+    await chooseFile('Name,Notes\nZoë,Allergic to latex');
+
+    await pressControl('checkbox', 'Copy to Allergies for Zoë');
+
+    expect(await importOneClient()).toMatchObject([{ allergies: 'Allergic to latex', notes: 'Allergic to latex' }]);
+  });
+
+  test('a deselected row is not imported', async () => {
+    await chooseFile('Name\nZoë\nAnna');
+
+    await pressControl('checkbox', /Anna/);
+
+    expect(await importOneClient()).toMatchObject([{ name: 'Zoë' }]);
+  });
+
+  test('the answer decides an ambiguous date', async () => {
+    await chooseFile('Name,Birthday\nZoë,3/4/1975');
+
+    await pressControl('radio', 'Month first: 4 Mar 1975');
+
+    expect(await importOneClient()).toMatchObject([{ birthDate: '1975-03-04' }]);
+  });
+
+  test('unknown headers are matched by the user', async () => {
+    await chooseFile('Nimi,Puhelin\nZoë,0172');
+
+    await pressControl('button', /Nimi/);
+    await pressControl('radio', 'Full name');
+    await pressControl('button', 'Continue');
+
+    expect(await importOneClient()).toMatchObject([{ name: 'Zoë', notes: 'Puhelin: 0172' }]);
+  });
+
+  test('Back returns from the preview to the choice of a source', async () => {
+    await chooseFile('Name\nZoë');
+    await screen.findByRole('button', { name: 'Import 1 client' });
+
+    await pressControl('button', 'Back');
+
+    expect(await screen.findByRole('button', { name: /From a file/ })).toBeOnTheScreen();
+  });
+
+  test('an oversized file is deleted without being read', async () => {
+    const pickedDocument = await chooseFile('Name\nZoë', 60_000_000);
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/larger than 50 MB/);
+    expect(pickedDocument.readContent).not.toHaveBeenCalled();
+    expect(pickedDocument.deleteCopy).toHaveBeenCalled();
+  });
+});
+
+describe('contacts', () => {
+  beforeEach(() => adapters.contacts.listContacts.mockResolvedValue([buildContact('Zoë'), buildContact('Plumber')]));
+
+  test('only the selected contact is imported', async () => {
+    await renderScreen(database, 'Import', { recordType: 'client' }, adapters);
+
+    await pressControl('button', /From your contacts/);
+    await pressControl('checkbox', /Zoë/);
+    await pressControl('button', 'Review 1 contact');
+
+    expect(await importOneClient()).toMatchObject([{ name: 'Zoë' }]);
+  });
+
+  test('access that is granted in the system settings applies on return', async () => {
+    adapters.contacts.getAccess.mockResolvedValue('denied');
+    adapters.links.openSystemSettings.mockImplementation(async () =>
+      adapters.contacts.getAccess.mockResolvedValue('all'),
+    );
+    await renderScreen(database, 'ImportContacts', undefined, adapters);
+
+    await pressControl('button', 'Open Settings');
+    await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
+
+    expect(await screen.findByRole('checkbox', { name: /Zoë/ })).toBeOnTheScreen();
+  });
+
+  test('limited access can be extended', async () => {
+    adapters.contacts.getAccess.mockResolvedValue('limited');
+    adapters.contacts.listContacts.mockResolvedValueOnce([]);
+    await renderScreen(database, 'ImportContacts', undefined, adapters);
+
+    await pressControl('button', 'Share more');
+
+    expect(await screen.findByRole('checkbox', { name: /Zoë/ })).toBeOnTheScreen();
+    expect(adapters.contacts.extendAccess).toHaveBeenCalled();
+  });
+});
+
+describe('exports', () => {
+  test('a failed archive is reported and deleted', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    adapters.sharing.shareContent.mockRejectedValue(new Error('Disk full'));
+    await renderScreen(database, 'Settings', undefined, adapters);
+    await pressControl('button', 'Export everything');
+    adapters.sharing.deleteSharedFiles.mockClear();
+
+    await pressControl('button', 'Share zip');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/free space/);
+    expect(adapters.sharing.deleteSharedFiles).toHaveBeenCalled();
+    consoleError.mockRestore();
+  });
+
+  test('the client card shares a PDF under a safe name', async () => {
+    const client = await insertRecord(database, 'client', { name: '../Zoë Hart' });
+    await renderScreen(database, 'ClientCard', { clientId: client.id }, adapters);
+
+    await pressControl('button', 'Export history');
+    await pressControl('button', 'Share PDF');
+
+    await waitFor(() => expect(screen.queryByText('Share PDF')).not.toBeOnTheScreen());
+    expect(adapters.sharing.sharePdf).toHaveBeenCalledWith(
+      expect.stringMatching(/^Zoë-Hart-history-[\d-]+\.pdf$/),
+      expect.any(String),
+    );
+  });
+});
