@@ -122,8 +122,9 @@ test('a client’s history embeds her photo', async ({ page, account, openApp })
   await getButton(page, /Zoë Hart/).tap();
   await getButton(page, 'Export history').tap();
 
+  const markup = String(await readSharedFile(page, 'Share PDF'));
   const documentPage = await page.context().newPage();
-  await documentPage.setContent(String(await readSharedFile(page, 'Share PDF')));
+  await documentPage.setContent(markup);
 
   await expect(documentPage.locator('figure img')).toHaveJSProperty('naturalHeight', 900);
 });

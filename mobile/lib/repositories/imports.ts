@@ -1,13 +1,12 @@
 import { processInChunks, type ProgressListener } from '../../utils/chunks';
 import type { Database } from '../database/database';
 import { getTableName } from '../database/recordTables';
-import { createRecords, getCurrentTimestamp } from '../database/writeRecords';
+import { createRecords, editRecords, getCurrentTimestamp } from '../database/writeRecords';
 import { normalizeText } from '../domain/search';
 import { buildImportPlan, type ImportPlan } from '../import/importPlan';
 import type { ImportOptions, ImportRecord, ImportSource, ImportType } from '../import/importTypes';
 import { parseSource } from '../import/parseSource';
 import { getProductCatalog } from './catalog';
-import { deleteRecords } from './deletion';
 
 /** What one import added. */
 export interface CompletedImport {
@@ -88,9 +87,9 @@ export function undoImport(database: Database, { recordType, ids }: CompletedImp
       [JSON.stringify(ids)],
     );
     const unusedIds = rows.filter((row) => !row.isInUse).map((row) => row.id);
-    await processInChunks(unusedIds, async (chunk) => {
-      await deleteRecords(database, recordType, chunk);
-    });
+    const changes = { deletedAt: await getCurrentTimestamp(database) };
+    const edits = unusedIds.map((id) => ({ id, changes }));
+    await processInChunks(edits, (chunk) => editRecords(database, recordType, chunk));
     return { removedCount: unusedIds.length, keptCount: rows.length - unusedIds.length };
   });
 }
