@@ -36,7 +36,7 @@ export function suggestPhotoTag(reportPhotos: PhotoTag[], zone = reportPhotos.at
 }
 
 /** The accessible name: "Before photo, Cheeks, 17 Mar 2027". */
-export function describePhoto({ kind, zone, takenAt }: DisplayedPhoto): string {
+export function describePhoto({ kind, zone, takenAt }: PhotoTag & Pick<Photo, 'takenAt'>): string {
   return [`${PHOTO_KIND_LABELS[kind]} photo`, zone, formatFullDate(new Date(takenAt))].filter(Boolean).join(', ');
 }
 
