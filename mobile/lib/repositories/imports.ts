@@ -80,10 +80,12 @@ export function importRecords(
 /** Deletes the imported records, except those that have since been edited, booked or used. */
 export function undoImport(database: Database, { recordType, ids }: CompletedImport): Promise<UndoResult> {
   return database.runTransaction(async (database) => {
+    // In rowid order, each chunk modifies adjacent pages instead of pages all over the table.
     const rows = await database.getAll<{ id: string; isInUse: boolean }>(
       `SELECT id, updatedAt != createdAt OR id IN (${REFERENCED_IDS_QUERIES[recordType]}) AS isInUse
        FROM ${getTableName(recordType)}
-       WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL`,
+       WHERE id IN (SELECT value FROM json_each(?)) AND deletedAt IS NULL
+       ORDER BY rowid`,
       [JSON.stringify(ids)],
     );
     const unusedIds = rows.filter((row) => !row.isInUse).map((row) => row.id);
