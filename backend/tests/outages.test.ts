@@ -38,6 +38,10 @@ describe('database', () => {
     expect(await interruptWrite(pool, push, proxy.startOutage)).toMatchObject(UNAVAILABLE_RESPONSE);
   });
 
+  test('queries time out after 60 s by default', ({ pool }) => {
+    expect(pool.options.query_timeout).toBe(60_000);
+  });
+
   test('a connection that stops answering gives a 503 and is replaced', async ({ environment }) => {
     const { proxy, server } = await startProxiedInstance(environment, '&query_timeout=5000');
 

@@ -1,8 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, vi } from 'vitest';
+import { createAccountApi } from '../../mobile/lib/api/accountApi';
 import { buildApiRecord } from '../support/apiRecords';
 import { EMAIL, test } from './support/phone';
 import { uploadOriginal } from './support/photoUpload';
+
+vi.mock('../../mobile/lib/api/accountApi', { spy: true });
 
 function expireAccessTokens(server) {
   server.advanceTime({ minutes: 16 });
@@ -89,6 +92,15 @@ test('sign-out while a refresh stores its tokens leaves none', async ({ server, 
 
   await session.syncEngine.requestSync();
   await signOut;
+
+  expect(phone.keychain).toEqual(new Map());
+});
+
+test('tokens that a refresh delivers after sign-out are not stored', async ({ phone, session }) => {
+  const [{ saveTokens }] = createAccountApi.mock.lastCall;
+  await phone.authService.signOut();
+
+  await saveTokens({ accountId: session.accountId, accessToken: 'next', refreshToken: 'next' });
 
   expect(phone.keychain).toEqual(new Map());
 });

@@ -82,6 +82,7 @@ test(
       numRuns: SEQUENCE_COUNT,
       seed: SEED,
       unbiased: true,
+      endOnFailure: true,
     });
 
     if (process.env.SIMULATION_SEQUENCES) console.table(Object.fromEntries(Object.entries(eventCounts).sort()));
