@@ -44,7 +44,7 @@ export function createSessionRepository(pool: pg.Pool): SessionRepository {
 
     async hasSession(sessionId) {
       const result = await pool.query('SELECT 1 FROM sessions WHERE id = $1', [sessionId]);
-      return true;
+      return result.rowCount === 1;
     },
 
     async rotateRefreshToken({ tokenHash, successorTokenHash, currentTime, expiresAt }) {
