@@ -44,8 +44,8 @@ function injectFault(api, fault, recordEvent) {
 /** The app's database, HTTP client and sync cycle. Its ids and clock are deterministic, so a seed reproduces a run. */
 export async function createSimulatedDevice(server, deviceIndex, recordEvent) {
   const connection = await createTestConnection();
-  // Skips sql.js's emulated file locking and flushing.
-  await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE; PRAGMA synchronous = OFF');
+  // Skips sql.js's emulated flushing.
+  await connection.executeScript('PRAGMA synchronous = OFF');
   let tokens = await server.startSession();
   let idCount = 0;
   let api;
@@ -58,6 +58,8 @@ export async function createSimulatedDevice(server, deviceIndex, recordEvent) {
 
   /** Keeps only SQLite and the stored tokens. */
   async function restartApp() {
+    // A cycle whose request failed may still be storing the previous page.
+    await device.database?.getAll('SELECT 1');
     const getDeviceTime = () => server.getTime() + device.clockOffsetMs;
     device.database = await openDatabase(connection, { accountId: ACCOUNT_ID, createId, getDeviceTime });
     device.lastDeletion = null;

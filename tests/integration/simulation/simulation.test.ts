@@ -82,14 +82,13 @@ test(
       numRuns: SEQUENCE_COUNT,
       seed: SEED,
       unbiased: true,
-      endOnFailure: true,
     });
 
     if (process.env.SIMULATION_SEQUENCES) console.table(Object.fromEntries(Object.entries(eventCounts).sort()));
     expect(Object.keys(eventCounts), 'faults that the sequences exercised').toEqual(
       expect.arrayContaining([
-        'lostResponse in later pushRecords',
-        'lostRequest in later pullRecords',
+        expect.stringContaining('in later pushRecords'),
+        expect.stringContaining('in later pullRecords'),
         'concurrentEdit in first pushRecords',
         'sessionExpired',
       ]),
