@@ -35,16 +35,17 @@ export async function upsertRows(database: Database, recordType: RecordType, row
   const { tableName, optionalFieldDefaults } = RECORD_TABLES[recordType];
   const columns = [...listSyncedColumns(recordType), 'syncState', 'syncError'];
   const updatedColumns = columns.filter((column) => column !== 'id');
-  // SQLite reads arrays about 30% faster than objects.
+  // Arrays are smaller than objects, and as materialized JSONB they are parsed once instead of once per column.
   const valueLists = rows.map((row) =>
     columns.map((column) => Reflect.get(row, column) ?? optionalFieldDefaults[column]),
   );
 
   await database.writeTable(
     tableName,
-    `INSERT INTO ${tableName} (${columns.map((column) => `"${column}"`).join(', ')})
+    `WITH parsed AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     INSERT INTO ${tableName} (${columns.map((column) => `"${column}"`).join(', ')})
      SELECT ${columns.map((_, index) => `value ->> '$[${index}]'`).join(', ')}
-     FROM json_each(?)
+     FROM parsed
      WHERE true
      ON CONFLICT (id) DO UPDATE
      SET ${updatedColumns.map((column) => `"${column}" = excluded."${column}"`).join(', ')}`,
