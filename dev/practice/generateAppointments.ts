@@ -13,11 +13,14 @@ interface ScheduleOptions {
   days: Date[];
   currentTime: Date;
   maxDailyAppointmentCount: number;
+  fixedStartTimes?: string[];
   clients: ApiRecord<'client'>[];
   procedures: ApiRecord<'procedure'>[];
 }
 
-function pickStartTimes(day: Date, { currentTime, maxDailyAppointmentCount }: ScheduleOptions): string[] {
+function pickStartTimes(day: Date, options: ScheduleOptions): string[] {
+  const { currentTime, maxDailyAppointmentCount, fixedStartTimes } = options;
+  if (fixedStartTimes) return isSunday(day) ? [] : fixedStartTimes;
   if (isSameDay(day, currentTime)) return START_TIMES;
   if (isSunday(day)) return [];
   const availableTimes = faker.helpers.shuffle(isSaturday(day) ? MORNING_START_TIMES : START_TIMES);

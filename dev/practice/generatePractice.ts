@@ -16,6 +16,8 @@ export interface PracticeSize {
   pastDayCount: number;
   /** Each working day has from 1 to this many appointments. */
   maxDailyAppointmentCount: number;
+  /** Books every working day at each of these times instead. */
+  fixedStartTimes?: string[];
 }
 
 interface PracticeOptions extends PracticeSize {
@@ -77,7 +79,7 @@ function generateExpenses(day: Date): ApiRecord<'transaction'>[] {
 
 /** A practice that is dated around `currentTime`. Equal options give equal records. */
 export function generatePractice(options: PracticeOptions): Practice {
-  const { accountId, currentTime, maxDailyAppointmentCount } = options;
+  const { accountId, currentTime, maxDailyAppointmentCount, fixedStartTimes } = options;
   faker.seed(options.seed);
 
   const days = eachDayOfInterval({
@@ -90,6 +92,7 @@ export function generatePractice(options: PracticeOptions): Practice {
     days,
     currentTime,
     maxDailyAppointmentCount,
+    fixedStartTimes,
     clients,
     procedures: library.procedures,
   });

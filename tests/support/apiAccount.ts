@@ -46,10 +46,14 @@ export async function createApiAccount(email = generateEmail()) {
     }
   }
 
-  async function pullRecords(query = ''): Promise<SyncRecord[]> {
-    const response = await sendRequest(`/sync/pull${query}`, { headers });
-    const { records, cursor, hasMore } = (await response.json()) as PullResponse;
-    return hasMore ? [...records, ...(await pullRecords(`?since=${cursor}`))] : records;
+  async function pullPage(since?: string) {
+    const response = await sendRequest(since ? `/sync/pull?since=${since}` : '/sync/pull', { headers });
+    return (await response.json()) as PullResponse;
+  }
+
+  async function pullRecords(since?: string): Promise<SyncRecord[]> {
+    const { records, cursor, hasMore } = await pullPage(since);
+    return hasMore ? [...records, ...(await pullRecords(cursor))] : records;
   }
 
   async function uploadPhoto(photoId: string, filePath: string) {
@@ -70,5 +74,5 @@ export async function createApiAccount(email = generateEmail()) {
     return practice;
   }
 
-  return { email, accountId, pushRecords, pullRecords, uploadPhoto, downloadPhoto, seedPractice };
+  return { email, accountId, headers, pushRecords, pullPage, pullRecords, uploadPhoto, downloadPhoto, seedPractice };
 }

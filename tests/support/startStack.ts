@@ -11,13 +11,15 @@ import { buildDatabaseUrl, dropDatabase, prepareDatabase } from '../../dev/scrip
 import { startSmtpServer } from './mailbox';
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL, SMTP_PORT, STACK_DIRECTORY } from './stackAddresses';
 
-async function startProductionServer(databaseUrl: string) {
+export const STACK_DATABASE_URL = buildDatabaseUrl(`dermafolio_e2e_${PREVIEW_PORT}`);
+
+async function startProductionServer() {
   const serverProcess = spawn(process.execPath, ['dist/main.js'], {
     cwd: BACKEND_DIRECTORY,
     stdio: 'inherit',
     env: {
       ...process.env,
-      DATABASE_URL: databaseUrl,
+      DATABASE_URL: STACK_DATABASE_URL,
       JWT_SECRET: randomBytes(32).toString('hex'),
       SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
       MAIL_FROM: 'Dermafolio <sign-in@example.com>',
@@ -39,9 +41,8 @@ async function startProductionServer(databaseUrl: string) {
  */
 export default async function startStack() {
   requireServerPackages();
-  const databaseUrl = buildDatabaseUrl(`dermafolio_e2e_${PREVIEW_PORT}`);
-  await dropDatabase(databaseUrl);
-  await prepareDatabase(databaseUrl);
+  await dropDatabase(STACK_DATABASE_URL);
+  await prepareDatabase(STACK_DATABASE_URL);
 
   if (!process.env.E2E_SKIP_BUILD) {
     runNpm(BACKEND_DIRECTORY, ['run', 'build']);
@@ -51,7 +52,7 @@ export default async function startStack() {
   const smtpServer = await startSmtpServer();
   const previewServer = createServer(sirv(path.join(DEV_APP_DIRECTORY, 'dist'), { etag: true }));
   await once(previewServer.listen(PREVIEW_PORT, '127.0.0.1'), 'listening');
-  const serverProcess = await startProductionServer(databaseUrl);
+  const serverProcess = await startProductionServer();
   const serverExit = once(serverProcess, 'exit');
 
   return async function stopStack() {
@@ -59,7 +60,7 @@ export default async function startStack() {
     previewServer.close();
     smtpServer.close();
     await serverExit;
-    await dropDatabase(databaseUrl);
+    await dropDatabase(STACK_DATABASE_URL);
     rmSync(STACK_DIRECTORY, { recursive: true, force: true });
   };
 }
