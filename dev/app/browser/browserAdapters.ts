@@ -8,6 +8,7 @@ import { browserDocumentPicker } from './browserDocumentPicker';
 import { openBrowserPhotoFiles } from './browserPhotoFiles';
 import { browserPhotoPicker } from './browserPhotoPicker';
 import { browserSharing } from './browserSharing';
+import { preserveCoveredScreenLayout } from './coveredScreenLayout';
 import { installDragClickSuppression } from './dragClickSuppression';
 import { installLiveScrollLock } from './liveScrollLock';
 import { browserViewCapture } from './browserViewCapture';
@@ -17,6 +18,7 @@ export function createBrowserAdapters(): Adapters {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });
   installLiveScrollLock();
   installDragClickSuppression();
+  preserveCoveredScreenLayout();
 
   return {
     databaseFiles: nativeDatabaseFiles,
