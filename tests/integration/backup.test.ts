@@ -5,6 +5,7 @@ import { createRecords, updateRecord } from '../../mobile/lib/database/writeReco
 import { describeFailureReason } from '../../mobile/lib/domain/backup';
 import { getBackupStatus, requeueFailedItems } from '../../mobile/lib/repositories/backupStatus';
 import { getBackupHeadline } from '../../mobile/lib/sync/backupSummary';
+import { buildApiRecord } from '../support/apiRecords';
 import { createPhone, test } from './support/phone';
 
 const OVERLONG_TEXT = 'a'.repeat(10_001);
@@ -87,6 +88,15 @@ describe.for(['recordBytes', 'photoBytes'])('the storage limit %s', (limitName) 
 
     await expect.poll(() => getHeadlineTitle(session)).toBe('Everything is backed up');
   });
+});
+
+test('a record type that only a newer app knows blocks no other record', async ({ server, session }) => {
+  const records = [{ ...buildApiRecord('client'), recordType: 'giftCard' }, buildApiRecord('client', { name: 'Anna' })];
+  await server.dependencies.repositories.records.runWithAccountLock(session.accountId, ({ usage, saveRecords }) =>
+    saveRecords(records, usage),
+  );
+
+  expect(await listClientsOnNewPhone(server)).toEqual([{ name: 'Anna' }]);
 });
 
 test('a captive portal’s page does not count as a successful upload', async ({ session }) => {

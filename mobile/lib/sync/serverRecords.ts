@@ -3,7 +3,7 @@ import type { RecordMetadata } from '../../types/records';
 import { groupItems } from '../../utils/collections';
 import type { Database } from '../database/database';
 import { upsertRows } from '../database/recordRows';
-import { getTableName } from '../database/recordTables';
+import { getTableName, RECORD_TYPES } from '../database/recordTables';
 import { updateSyncMetadata } from '../database/syncMetadata';
 
 type LocalVersion = Pick<RecordMetadata, 'id' | 'updatedAt' | 'syncState'>;
@@ -25,6 +25,8 @@ export async function storeServerRecords(
 ): Promise<void> {
   let storedCount = 0;
   for (const [recordType, typeRecords] of groupItems(records, (record) => record.recordType)) {
+    // A newer app on another device can write types that this version lacks.
+    if (!RECORD_TYPES.includes(recordType)) continue;
     const localVersions = await database.getAll<LocalVersion>(
       `SELECT id, updatedAt, syncState
        FROM ${getTableName(recordType)}
