@@ -8,17 +8,37 @@ export type RecentClient = Pick<Client, 'id' | 'name'>;
 
 /** The clients who came last before `currentTime`, then the newest of those who have not come yet. */
 export function listRecentClients(database: Database, currentTime: Date): Promise<RecentClient[]> {
+  // Only the first clients of each sort key are ranked. DISTINCT keeps the latest row because it scans the index.
   return database.getAll(
-    `SELECT id, name
+    `WITH
+       lastBooked AS (
+         SELECT DISTINCT clientId
+         FROM appointments AS appointment INDEXED BY appointmentsByStart
+         CROSS JOIN clients AS client ON client.id = clientId AND client.deletedAt IS NULL
+         WHERE start <= ?1 AND appointment.deletedAt IS NULL
+         ORDER BY start DESC
+         LIMIT ?2
+       ),
+       lastVisited AS (
+         SELECT DISTINCT clientId
+         FROM visitReports AS report INDEXED BY visitReportsByDate
+         CROSS JOIN clients AS client ON client.id = clientId AND client.deletedAt IS NULL
+         WHERE report.deletedAt IS NULL
+         ORDER BY date DESC
+         LIMIT ?2
+       ),
+       lastCreated AS (SELECT id FROM clients WHERE deletedAt IS NULL ORDER BY createdAt DESC LIMIT ?2)
+     SELECT id, name
      FROM clients AS client
-     WHERE deletedAt IS NULL
+     WHERE id IN lastBooked OR id IN lastVisited OR id IN lastCreated
      ORDER BY
        max(
-         (SELECT coalesce(max(start), '') FROM appointments WHERE clientId = client.id AND start <= ? AND deletedAt IS NULL),
+         (SELECT coalesce(max(start), '') FROM appointments WHERE clientId = client.id AND start <= ?1 AND deletedAt IS NULL),
          (SELECT coalesce(max(date), '') FROM visitReports WHERE clientId = client.id AND deletedAt IS NULL)
        ) DESC,
-       createdAt DESC
-     LIMIT ?`,
+       createdAt DESC,
+       rowid
+     LIMIT ?2`,
     [currentTime.toISOString(), RECENT_CLIENT_COUNT],
   );
 }

@@ -139,6 +139,7 @@ CREATE TABLE transactions (
   reportId TEXT
 );
 CREATE INDEX transactionsByDate ON transactions (date);
+CREATE INDEX manualTransactionsByType ON transactions (type) WHERE reportId IS NULL;
 CREATE INDEX transactionsBySyncState ON transactions (syncState);
 
 CREATE TABLE timeOff (
