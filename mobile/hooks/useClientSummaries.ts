@@ -12,5 +12,6 @@ export function useClientSummaries(): UseQueryResult<ClientSummary[]> {
     queryKey: ['clientSummaries'],
     tables: ['clients', 'visitReports'],
     runQuery: listClientSummaries,
+    tabName: 'Clients',
   });
 }

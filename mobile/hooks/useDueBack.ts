@@ -12,6 +12,7 @@ export function useDueBack(today: Date): UseQueryResult<DueBackByClientId> {
     tables: ['clients', 'appointments', 'visitReports', 'procedures'],
     runQuery: (database) => getDueBack(database, today),
     keepsPreviousData: true,
+    tabName: 'Clients',
   });
 }
 

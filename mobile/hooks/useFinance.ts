@@ -14,11 +14,13 @@ export function useFinanceOverview(period: Period, today: string): UseQueryResul
   return useDatabaseQuery({
     queryKey: ['financeOverview', period, today],
     tables: ['transactions', 'visitReports', 'productUsages', 'procedures'],
-    runQuery: async (database) => ({
-      summary: await getFinanceSummary(database, period),
-      profitChange: await getProfitChange(database, period, today),
-    }),
+    runQuery: (database) =>
+      database.runTransaction(async (database) => ({
+        summary: await getFinanceSummary(database, period),
+        profitChange: await getProfitChange(database, period, today),
+      })),
     keepsPreviousData: true,
+    tabName: 'Finance',
   });
 }
 
@@ -28,6 +30,7 @@ export function useTransactions(period: Period, filter: TransactionFilter): UseQ
     tables: ['transactions', 'visitReports', 'clients'],
     runQuery: (database) => listTransactions(database, period, filter),
     keepsPreviousData: true,
+    tabName: 'Finance',
   });
 }
 
