@@ -33,7 +33,8 @@ export function AppointmentFormSheet({ sheet, ...options }: AppointmentFormSheet
         <BookingClientField form={form} />
         <BookingProceduresField form={form} catalog={catalog} onChange={selectProcedures} />
         <BookingTimeFields form={form} onEditField={markFieldEdited} />
-        <ConflictBanner form={form} excludedId={appointment?.id} />
+        {/* After the save, a new appointment would overlap itself. */}
+        {!sheet.isClosing && <ConflictBanner form={form} excludedId={appointment?.id} />}
         <FormTextField
           control={form.control}
           name="note"

@@ -35,9 +35,9 @@ export function GridPage(props: GridPageProps): ReactNode {
   const schedule = useWeekSchedule(parseCalendarDate(firstDate)).data ?? EMPTY_SCHEDULE;
   const { data: catalog } = useProcedureCatalog();
   const currentTime = useCurrentTime();
-  // The compiler would recompute it together with `blocks`, and so render every slot again when the schedule loads.
+  // The compiler memoizes neither, so every slot and block would render again with the page.
   const days = useMemo(() => listDays(parseCalendarDate(firstDate), metrics.dayCount), [firstDate, metrics.dayCount]);
-  const blocks = listBlocks(schedule, days, metrics);
+  const blocks = useMemo(() => listBlocks(schedule, days, metrics), [schedule, days, metrics]);
   const { gesture, draggedBlock, drag } = useBlockDrag({ days, blocks, metrics, onDraggingChange });
 
   return (

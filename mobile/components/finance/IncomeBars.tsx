@@ -53,6 +53,9 @@ export function IncomeBars({ bars, selectedBar, onSelect }: IncomeBarsProps): Re
     value: bar.amount,
     frontColor: bar === selectedBar ? colors.accent : colors.primary,
     gradientColor: bar === selectedBar ? colors.accent : colors.link,
+    // Otherwise the chart mounts a gradient for an empty bar, and an empty label for every bar.
+    showGradient: bar.amount > 0,
+    labelComponent: () => null,
   }));
 
   return (
@@ -82,7 +85,6 @@ export function IncomeBars({ bars, selectedBar, onSelect }: IncomeBarsProps): Re
             endSpacing={0}
             barBorderTopLeftRadius={barRadius}
             barBorderTopRightRadius={barRadius}
-            showGradient
             disableScroll
             disablePress
             maxValue={axisMaximum}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePullToRefresh } from '../../hooks/useSync';
 import { formatWeekdayDate, parseCalendarDate } from '../../lib/domain/dates';
@@ -27,9 +27,11 @@ export function TransactionList({
   onEndReached,
 }: TransactionListProps): ReactNode {
   const pullToRefresh = usePullToRefresh();
+  // The header usually fills the screen, so it paints before the rows render. One row keeps `emptyState` away.
+  const rows = useDeferredValue(transactions, transactions.slice(0, 1));
 
   function renderItem({ item, index }: { item: TransactionListItem; index: number }): ReactElement {
-    const isFirstOfDay = transactions[index - 1]?.date !== item.date;
+    const isFirstOfDay = rows[index - 1]?.date !== item.date;
     return (
       <>
         {isFirstOfDay && (
@@ -37,7 +39,7 @@ export function TransactionList({
             {formatWeekdayDate(parseCalendarDate(item.date))}
           </Text>
         )}
-        <CardSegment isFirst={isFirstOfDay} isLast={transactions[index + 1]?.date !== item.date}>
+        <CardSegment isFirst={isFirstOfDay} isLast={rows[index + 1]?.date !== item.date}>
           <TransactionRow transaction={item} onPress={() => onPressTransaction(item)} />
         </CardSegment>
       </>
@@ -46,7 +48,7 @@ export function TransactionList({
 
   return (
     <VirtualList
-      data={transactions}
+      data={rows}
       keyExtractor={(transaction) => transaction.id}
       renderItem={renderItem}
       ListHeaderComponent={header}

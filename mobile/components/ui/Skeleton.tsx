@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { radii, sizes, spacing } from '../../lib/theme/tokens';
 import { createStyleHook } from '../../lib/theme/useTheme';
 import { RowGroup } from './RowGroup';
+
+/** Most queries finish sooner, and rendering the rows would delay their result. */
+const APPEARANCE_DELAY_MS = 150;
+const ACCESSIBILITY_PROPS = { accessible: true, role: 'progressbar', 'aria-label': 'Loading' } as const;
 
 const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
@@ -16,13 +21,11 @@ const PULSE_ANIMATION = {
 export function Skeleton({ isCompact }: { isCompact?: boolean }): ReactNode {
   const styles = useStyles();
   const isMotionReduced = useReducedMotion();
+  const isVisible = useHasElapsed(APPEARANCE_DELAY_MS);
+  if (!isVisible) return <View {...ACCESSIBILITY_PROPS} />;
+
   return (
-    <Animated.View
-      accessible
-      role="progressbar"
-      aria-label="Loading"
-      style={[!isCompact && styles.gutter, !isMotionReduced && PULSE_ANIMATION]}
-    >
+    <Animated.View {...ACCESSIBILITY_PROPS} style={[!isCompact && styles.gutter, !isMotionReduced && PULSE_ANIMATION]}>
       <RowGroup>
         {Array.from({ length: isCompact ? 2 : 6 }, (_, index) => (
           <View key={index} style={styles.row}>

@@ -10,6 +10,8 @@ export interface VirtualListProps<Item> extends FlashListProps<Item> {
 
 /** Anchoring would keep the old first row on screen after a search or a sort, and hide the rows above it. */
 const SCROLL_ANCHORING = { disabled: true };
+/** The default of 2 needs a render and a layout for every two rows of the first screen. */
+const INITIAL_DRAW = { initialDrawBatchSize: 10 };
 
 /** A screen's virtualized list, with the gutter, themed pull-to-refresh and clearance for the floating button. */
 export function VirtualList<Item>({ refreshing, onRefresh, ...props }: VirtualListProps<Item>): ReactNode {
@@ -29,6 +31,7 @@ export function VirtualList<Item>({ refreshing, onRefresh, ...props }: VirtualLi
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      overrideProps={INITIAL_DRAW}
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}
       {...props}

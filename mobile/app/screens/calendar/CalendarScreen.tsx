@@ -70,6 +70,10 @@ export function CalendarScreen(): ReactNode {
     goToDay(day);
   }
 
+  // Inside the conditional below, the compiler would recreate them, and so render every slot and block again.
+  const bookSlot = (start: Date): void => setBookingPrefill({ start });
+  const openAppointment = (appointmentId: string): void => navigation.navigate('AppointmentDetail', { appointmentId });
+
   return (
     <TabScreen
       {...heading}
@@ -104,8 +108,8 @@ export function CalendarScreen(): ReactNode {
             metrics={metrics}
             pager={isWeekView ? weekPager : dayPager}
             scrollRequest={scrollRequest}
-            onPressSlot={(start) => setBookingPrefill({ start })}
-            onPressAppointment={(appointmentId) => navigation.navigate('AppointmentDetail', { appointmentId })}
+            onPressSlot={bookSlot}
+            onPressAppointment={openAppointment}
           />
         </>
       )}

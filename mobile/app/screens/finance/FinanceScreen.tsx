@@ -33,8 +33,8 @@ export function FinanceScreen(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'period' | 'export' | null>(null);
   const [retainedIncome, setRetainedIncome] = useState<TransactionListItem | null>(null);
 
-  const transactionsQuery = useTransactions(period, { type, limit });
   const overviewQuery = useFinanceOverview(period, today);
+  const transactionsQuery = useTransactions(period, { type, limit });
   const transactions = transactionsQuery.data;
   const overview = overviewQuery.data;
 
