@@ -45,17 +45,24 @@ test('offline with waiting changes', async ({ page, openApp, captureState }) => 
   await captureState('backup-waiting');
 });
 
-test('a rejected change', async ({ page, openApp, captureState }) => {
-  const rejectedRecords = [{ index: 0, message: 'slotMinutes: Too big' }];
-  await page.route('**/sync/push', (route) =>
-    route.fulfill({ json: { records: [], rejectedRecords, serverTime: new Date() } }),
-  );
-  await openApp();
-  await getButton(page, 'Settings').tap();
-  await changeSlotLength(page);
-  await getButton(page, /not backed up/).tap();
-  await captureState('backup-failed');
-});
+const REJECTIONS = [
+  { stateName: 'backup-failed', message: 'slotMinutes: Too big', headline: /not backed up/ },
+  { stateName: 'backup-full', message: 'storage: records must total at most 1 bytes', headline: /backup is full/ },
+];
+
+for (const { stateName, message, headline } of REJECTIONS) {
+  test(`a change rejected with "${message}"`, async ({ page, openApp, captureState }) => {
+    const rejectedRecords = [{ index: 0, message }];
+    await page.route('**/sync/push', (route) =>
+      route.fulfill({ json: { records: [], rejectedRecords, serverTime: new Date() } }),
+    );
+    await openApp();
+    await getButton(page, 'Settings').tap();
+    await changeSlotLength(page);
+    await getButton(page, headline).tap();
+    await captureState(stateName);
+  });
+}
 
 test('the lock screen', async ({ page, openApp, captureState }) => {
   await openApp();
