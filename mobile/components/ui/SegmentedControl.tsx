@@ -50,6 +50,8 @@ export function SegmentedControl<Value extends string>(props: SegmentedControlPr
 
 const useStyles = createStyleHook(({ colors }) => ({
   track: {
+    // Without a definite height, Yoga grows the segments while it measures the track, which then fills a parent row.
+    height: sizes.touchTarget,
     flexDirection: 'row',
     borderRadius: radii.pill,
     borderWidth: 1,
