@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useId, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +13,7 @@ import { PinnedFooter } from './PinnedFooter';
 import { SheetBackdrop } from './SheetBackdrop';
 import { IsInSheetContext } from './sheetContext';
 import { SheetHeader } from './SheetHeader';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 interface SheetProps {
   controller: SheetController;
@@ -44,6 +45,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
+  const sheetId = useId();
+  const scrollViewRef = useFocusedInputScroll();
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) closeSheet();
@@ -73,6 +76,8 @@ export function Sheet({
   return (
     <Portal>
       <BottomSheet
+        // The portal host renders an unkeyed list, in which a sheet would inherit the state of a closed one.
+        key={sheetId}
         ref={sheetRef}
         // The defaults would merge the whole sheet into one element for screen readers.
         accessible={false}
@@ -98,7 +103,9 @@ export function Sheet({
           {size === 'full' ? (
             content
           ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+            <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+              {content}
+            </BottomSheetScrollView>
           )}
         </IsInSheetContext>
       </BottomSheet>

@@ -2,11 +2,17 @@ import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../lib/theme/tokens';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 
 /** The scrolling body of a full-size `Sheet`. */
 export function SheetScrollView({ children }: { children: ReactNode }): ReactNode {
+  const scrollViewRef = useFocusedInputScroll();
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <BottomSheetScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
       {children}
     </BottomSheetScrollView>
   );
