@@ -7,7 +7,11 @@ import { spacing } from '../../lib/theme/tokens';
 export function ScrollContent({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
-    <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}>
+    <ScrollView
+      // Taps in a nested Dialog pass through this view, which by default captures them to dismiss the keyboard.
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
+    >
       {children}
     </ScrollView>
   );
