@@ -16,7 +16,7 @@ interface CodeInputProps {
 
 /**
  * One real input covers six drawn cells, so paste and autofill work. It has no `maxLength`, which would cut pasted
- * text such as "123 456" before its separators are removed.
+ * text such as "123 456" before its separators are removed, and no `caretHidden`, which suppresses the Paste menu.
  */
 export function CodeInput({ code, hasError, onChangeDigits }: CodeInputProps): ReactNode {
   const styles = useStyles();
@@ -39,7 +39,6 @@ export function CodeInput({ code, hasError, onChangeDigits }: CodeInputProps): R
         value={code}
         onChangeText={(text) => onChangeDigits(text.replace(/\D/g, ''))}
         autoFocus
-        caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         style={styles.input}
