@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getFirstName } from '../../lib/domain/reminders';
+import { getFirstName } from '../../lib/domain/clientLabels';
 import type { AppointmentSummary } from '../../lib/domain/schedule';
 import { typography } from '../../lib/theme/tokens';
 import { STATUS_APPEARANCE } from '../appointments/statusAppearance';

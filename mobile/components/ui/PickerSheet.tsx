@@ -7,6 +7,7 @@ import { spacing } from '../../lib/theme/tokens';
 import { Button } from './Button';
 import { Divider } from './Divider';
 import { EmptyState } from './EmptyState';
+import { NoMatchesState } from './NoMatchesState';
 import { Row } from './Row';
 import { SearchField } from './SearchField';
 import { SelectableRow } from './SelectableRow';
@@ -51,12 +52,7 @@ export function PickerSheet<Item extends { id: string; name: string }>(props: Pi
         message="What you add will be listed here."
       />
     ) : (
-      <EmptyState
-        isCompact
-        icon="search-outline"
-        title="No matches"
-        message="Check the spelling, or try fewer letters."
-      />
+      <NoMatchesState />
     );
 
   return (

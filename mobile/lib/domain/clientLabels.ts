@@ -31,8 +31,8 @@ export function describeOverduePeriod(overdueDayCount: number): string {
   return `Due ${formatCount(Math.floor(overdueDayCount / DAYS_PER_UNIT[unit]), unit)} ago`;
 }
 
-function getFirstName(name: string): string {
-  return name.split(/\s+/)[0] ?? name;
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? name;
 }
 
 export function buildDueBackMessage(clientName: string, { procedureNames }: DueBack): string {

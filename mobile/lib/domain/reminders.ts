@@ -1,4 +1,5 @@
 import { format } from 'date-fns';
+import { getFirstName } from './clientLabels';
 
 export const DEFAULT_REMINDER_TEMPLATE =
   'Hi {first name}, a reminder of your appointment on {date} at {time}. If you can’t make it, please let me know.';
@@ -11,10 +12,6 @@ interface ReminderDetails {
   clientName: string;
   start: Date;
   procedureNames: string[];
-}
-
-export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
 }
 
 export function findUnknownPlaceholder(template: string): string | undefined {
