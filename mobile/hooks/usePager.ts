@@ -13,10 +13,10 @@ export interface PagerController {
   position: SharedValue<number>;
   /** `pageIndex` on the UI thread, where a swipe changes it before React has rendered. */
   targetIndex: SharedValue<number>;
-  turnPage(pageOffset: number): void;
+  shiftPage(pageOffset: number): void;
 }
 
-export function usePager(onTurnPage: (pageOffset: number) => void): PagerController {
+export function usePager(onShiftPage: (pageOffset: number) => void): PagerController {
   const [pageIndex, setPageIndex] = useState(0);
   const [visibleIndexes, setVisibleIndexes] = useState([0]);
   const position = useSharedValue(0);
@@ -30,12 +30,12 @@ export function usePager(onTurnPage: (pageOffset: number) => void): PagerControl
     },
   );
 
-  function turnPage(pageOffset: number): void {
+  function shiftPage(pageOffset: number): void {
     playSelectionHaptic();
     setPageIndex((index) => index + pageOffset);
-    onTurnPage(pageOffset);
+    onShiftPage(pageOffset);
   }
 
   const mountedIndexes = [...new Set([pageIndex, ...visibleIndexes])].sort((index, otherIndex) => index - otherIndex);
-  return { pageIndex, mountedIndexes, position, targetIndex, turnPage };
+  return { pageIndex, mountedIndexes, position, targetIndex, shiftPage };
 }

@@ -8,9 +8,9 @@ import { ANIMATION_DURATION_MS } from '../../lib/theme/tokens';
 import { PagerPage } from './PagerPage';
 
 const ACTIVATION_DISTANCE = 16;
-/** A swipe turns the page when its distance, plus this much travel at its release velocity, passes the threshold. */
+/** A swipe shifts the page when its distance, plus this much travel at its release velocity, passes the threshold. */
 const PROJECTION_SECONDS = 0.15;
-const TURN_THRESHOLD_FRACTION = 0.3;
+const SWIPE_THRESHOLD_FRACTION = 0.3;
 const SETTLE_ANIMATION = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 interface PagerProps {
@@ -21,7 +21,7 @@ interface PagerProps {
 }
 
 export function Pager({ controller, width, renderPage }: PagerProps): ReactNode {
-  const { pageIndex, mountedIndexes, position, targetIndex, turnPage } = controller;
+  const { pageIndex, mountedIndexes, position, targetIndex, shiftPage } = controller;
 
   const swipeGesture = Gesture.Pan()
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
@@ -33,9 +33,9 @@ export function Pager({ controller, width, renderPage }: PagerProps): ReactNode 
     .onEnd(({ translationX, velocityX }, isReleased) => {
       'worklet';
       const projectedPages = -(translationX + velocityX * PROJECTION_SECONDS) / width;
-      if (isReleased && Math.abs(projectedPages) > TURN_THRESHOLD_FRACTION) {
+      if (isReleased && Math.abs(projectedPages) > SWIPE_THRESHOLD_FRACTION) {
         targetIndex.set(targetIndex.get() + Math.sign(projectedPages));
-        scheduleOnRN(turnPage, Math.sign(projectedPages));
+        scheduleOnRN(shiftPage, Math.sign(projectedPages));
       }
       position.set(withTiming(targetIndex.get(), SETTLE_ANIMATION));
     });

@@ -17,8 +17,8 @@ export interface Drag {
   snapGrid: SnapGrid;
   /** How far the block has moved within the page, by the finger and by scrolling. */
   distance: SharedValue<{ x: number; y: number }>;
-  /** The page coordinate at which the block was picked up; null once the finger has lifted. */
-  grabY: SharedValue<number | null>;
+  /** The page coordinate at which the drag started; null once the finger has lifted. */
+  dragStartY: SharedValue<number | null>;
 }
 
 interface BlockDragOptions {
@@ -50,7 +50,7 @@ export function useBlockDrag({ days, blocks, metrics, onDraggingChange }: BlockD
   const [draggedBlock, setDraggedBlock] = useState<Block | null>(null);
   const touchedBlock = useSharedValue<Block | undefined>(undefined);
   const distance = useSharedValue({ x: 0, y: 0 });
-  const grabY = useSharedValue<number | null>(null);
+  const dragStartY = useSharedValue<number | null>(null);
   const snapGrid = {
     dayWidth: metrics.dayWidth,
     minuteHeight: metrics.minuteHeight,
@@ -58,7 +58,7 @@ export function useBlockDrag({ days, blocks, metrics, onDraggingChange }: BlockD
     firstSlotMinutes: days.map((day) => getFirstSlotMinute(settings, day)),
   };
 
-  function pickUpBlock(block: Block): void {
+  function startDrag(block: Block): void {
     playImpactHaptic();
     setDraggedBlock(block);
     onDraggingChange(true);
@@ -88,8 +88,8 @@ export function useBlockDrag({ days, blocks, metrics, onDraggingChange }: BlockD
       const block = touchedBlock.get();
       if (!block) return;
       distance.set({ x: 0, y: 0 });
-      grabY.set(y);
-      scheduleOnRN(pickUpBlock, block);
+      dragStartY.set(y);
+      scheduleOnRN(startDrag, block);
     })
     .onChange(({ changeX, changeY }) => {
       'worklet';
@@ -99,10 +99,10 @@ export function useBlockDrag({ days, blocks, metrics, onDraggingChange }: BlockD
       'worklet';
       const block = touchedBlock.get();
       if (!block) return;
-      grabY.set(null);
+      dragStartY.set(null);
       const target = isReleased ? snapDragPosition(block.position, distance.get(), snapGrid) : block.position;
       scheduleOnRN(dropBlock, block, target);
     });
 
-  return { gesture, draggedBlock, drag: { snapGrid, distance, grabY } };
+  return { gesture, draggedBlock, drag: { snapGrid, distance, dragStartY } };
 }

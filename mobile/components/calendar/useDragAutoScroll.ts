@@ -9,20 +9,20 @@ const SCROLL_POINTS_PER_MS = 0.25;
 const MIN_DRAG_DISTANCE = 12;
 
 /** Scrolls the grid while the finger holds a block near its top or bottom edge. */
-export function useDragAutoScroll({ distance, grabY }: Drag, scroll: GridScroll, dayHeight: number): void {
+export function useDragAutoScroll({ distance, dragStartY }: Drag, scroll: GridScroll, dayHeight: number): void {
   const { scrollViewRef, scrollOffset, viewportHeight } = scroll;
   const maxOffset = GRID_TOP_PADDING + dayHeight + FLOATING_BUTTON_CLEARANCE - viewportHeight;
   // Scroll events arrive after the frame that caused them, so `scrollOffset` lags behind while scrolling.
   const requestedOffset = useSharedValue<number | null>(null);
 
   useFrameCallback(({ timeSincePreviousFrame }) => {
-    const startY = grabY.get();
+    const startY = dragStartY.get();
     const { x, y } = distance.get();
     if (startY === null || (requestedOffset.get() === null && Math.abs(y) < MIN_DRAG_DISTANCE)) return;
 
     const offset = requestedOffset.get() ?? scrollOffset.get();
-    const fingerY = GRID_TOP_PADDING + startY + y - offset;
-    const direction = Math.sign(fingerY - clamp(fingerY, EDGE_HEIGHT, viewportHeight - EDGE_HEIGHT));
+    const pointerY = GRID_TOP_PADDING + startY + y - offset;
+    const direction = Math.sign(pointerY - clamp(pointerY, EDGE_HEIGHT, viewportHeight - EDGE_HEIGHT));
     if (direction === 0) return;
 
     const nextOffset = clamp(offset + direction * SCROLL_POINTS_PER_MS * (timeSincePreviousFrame ?? 0), 0, maxOffset);
