@@ -107,6 +107,23 @@ describe('client card', () => {
   });
 });
 
+describe('client gallery', () => {
+  test('shows the photos of a visit', async () => {
+    const { id: reportId } = await insertCompletedVisit(database, { clientId });
+    await insertRecord(database, 'photo', { reportId, clientId, zone: 'Chin' });
+
+    await renderScreen(database, 'ClientGallery', { clientId });
+
+    expect(await screen.findByRole('button', { name: /^Before photo, Chin/ })).toBeOnTheScreen();
+  });
+
+  test('shows the empty state without photos', async () => {
+    await renderScreen(database, 'ClientGallery', { clientId });
+
+    expect(await screen.findByText('No photos yet')).toBeOnTheScreen();
+  });
+});
+
 describe('client editor', () => {
   async function saveClient() {
     await pressButton('Save client');

@@ -21,10 +21,8 @@ function buildNavigationState(name, params) {
   };
 }
 
-/** Renders the signed-in app at a route, on a real database and with sync idle. */
-export async function renderScreen(database, routeName, params = undefined, adapters = createTestAdapters()) {
-  if (!(await findSettings(database))) await createSettings(database, buildFields('settings'));
-
+/** Renders the signed-in app on a real database, with sync idle. */
+export function renderAccount(database, initialState = undefined, adapters = createTestAdapters()) {
   const authService = { signOut: jest.fn(async () => {}), deleteAccount: jest.fn(async () => {}) };
   const session = {
     accountId: database.accountId,
@@ -43,11 +41,19 @@ export async function renderScreen(database, routeName, params = undefined, adap
     <AppProviders adapters={adapters}>
       <AuthContext value={authService}>
         <SessionProvider session={session}>
-          <AccountRouter initialState={buildNavigationState(routeName, params)} />
+          <AccountRouter initialState={initialState} />
         </SessionProvider>
       </AuthContext>
     </AppProviders>,
   );
-  await screen.findAllByRole('button');
   return { adapters, session, authService };
+}
+
+/** Like `renderAccount`, at a route of an account that has its settings. */
+export async function renderScreen(database, routeName, params = undefined, adapters = undefined) {
+  if (!(await findSettings(database))) await createSettings(database, buildFields('settings'));
+
+  const account = renderAccount(database, buildNavigationState(routeName, params), adapters);
+  await screen.findAllByRole('button');
+  return account;
 }

@@ -202,6 +202,24 @@ describe('a saved report', () => {
     expect(await screen.findByText('(deleted) Glycolic peel')).toBeOnTheScreen();
   });
 
+  test('keeps a deleted procedure and product through an edit', async () => {
+    const { id: procedureId, productIds } = await insertPeel();
+    const { id: reportId, clientId } = await insertCompletedVisit(database, { procedureIds: [procedureId] });
+    const usage = await insertRecord(database, 'productUsage', { reportId, productId: productIds[0] });
+    await deleteRecords(database, 'procedure', [procedureId]);
+    await deleteRecords(database, 'product', productIds);
+    await renderEditor({ clientId, appointmentId: reportId });
+
+    fireEvent.changeText(screen.getByLabelText('Price paid'), '90');
+    await pressControl('Save report');
+    await screen.findByRole('button', { name: 'Edit client' });
+
+    expect(await findVisit(database, reportId)).toMatchObject({
+      report: { amountPaid: 90, procedureIds: [procedureId] },
+      usages: [usage],
+    });
+  });
+
   test('retries a failed upload', async () => {
     const { id: reportId, clientId } = await insertCompletedVisit(database);
     await insertRecord(database, 'photo', { reportId, clientId });
