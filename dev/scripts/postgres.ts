@@ -58,8 +58,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
   runNpm(BACKEND_DIRECTORY, ['exec', 'tsx', 'src/migrate.ts'], { DATABASE_URL: databaseUrl });
 }
 
+/** WITH (FORCE) would fail during an autovacuum, whose worker only a superuser can terminate. */
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  await runMaintenanceQuery(
-    `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))} WITH (FORCE)`,
-  );
+  await runMaintenanceQuery(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(getDatabaseName(databaseUrl))}`);
 }
