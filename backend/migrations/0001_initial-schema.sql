@@ -43,6 +43,7 @@ CREATE TABLE records (
   deleted_at timestamptz,
   field_updated_at jsonb NOT NULL,
   fields jsonb NOT NULL,
+  byte_count integer GENERATED ALWAYS AS (octet_length(fields::text) + octet_length(field_updated_at::text)) STORED,
   sync_cursor timestamptz NOT NULL,
   PRIMARY KEY (owner_id, record_type, id)
 );

@@ -22,7 +22,12 @@ export interface RecordRepository {
   /** Serializes the writers of one account, so that cursors become visible in ascending order. */
   runWithAccountLock<Result>(ownerId: string, callback: (records: LockedRecords) => Promise<Result>): Promise<Result>;
   findRecords(ownerId: string, keys: RecordKey[]): Promise<StoredRecord[]>;
-  listChanges(ownerId: string, afterCursor: string, limit: number): Promise<RecordChange[]>;
+  /** At most `limit` changes, in cursor order; fewer when the records are large. */
+  listChanges(
+    ownerId: string,
+    afterCursor: string,
+    limit: number,
+  ): Promise<{ changes: RecordChange[]; hasMore: boolean }>;
   /** Photos of all accounts that were deleted before `deletedBefore` and still have a `remotePath`. */
   listPurgeablePhotos(deletedBefore: string): Promise<{ ownerId: string; id: string }[]>;
   listPhotoIdsByOwner(): Promise<{ ownerId: string; photoIds: string[] }[]>;
@@ -42,6 +47,9 @@ interface RecordRow extends RecordKey {
   fieldUpdatedAt: Record<string, string>;
   fields: Record<string, unknown>;
 }
+
+/** A page ends with the record that reaches this size. */
+const MAX_PAGE_BYTES = 5_000_000;
 
 const RECORD_COLUMNS = `
   record_type AS "recordType",
@@ -149,16 +157,32 @@ export function createRecordRepository(pool: pg.Pool): RecordRepository {
       // The cursor is formatted in SQL, because a JavaScript Date drops its microseconds.
       // The subquery hides the limit from the planner, which for an underestimated account would otherwise sort
       // all remaining rows for every page. The name prepares the statement, which every device runs each minute.
-      const result = await pool.query<RecordRow & { cursor: string }>({
+      const result = await pool.query<RecordRow & { cursor: string; candidateCount: number }>({
         name: 'listChanges',
-        text: `SELECT ${RECORD_COLUMNS}, to_char(sync_cursor AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') AS cursor
-         FROM records
-         WHERE owner_id = $1 AND sync_cursor > $2
-         ORDER BY sync_cursor
-         LIMIT (SELECT $3::integer)`,
-        values: [ownerId, afterCursor, limit],
+        text: `WITH candidates AS (
+                 SELECT *
+                 FROM records
+                 WHERE owner_id = $1 AND sync_cursor > $2
+                 ORDER BY sync_cursor
+                 LIMIT (SELECT $3::integer + 1)
+               ), records AS (
+                 SELECT *, sum(byte_count) OVER (ORDER BY sync_cursor) - byte_count AS preceding_bytes
+                 FROM candidates
+               )
+               SELECT ${RECORD_COLUMNS},
+                 to_char(sync_cursor AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') AS cursor,
+                 (SELECT count(*)::integer FROM candidates) AS "candidateCount"
+               FROM records
+               WHERE preceding_bytes < $4
+               ORDER BY sync_cursor
+               LIMIT $3`,
+        values: [ownerId, afterCursor, limit, MAX_PAGE_BYTES],
       });
-      return result.rows.map(({ cursor, ...row }) => ({ record: convertToRecord(row), cursor }));
+      const changes = result.rows.map(({ cursor, candidateCount, ...row }) => ({
+        record: convertToRecord(row),
+        cursor,
+      }));
+      return { changes, hasMore: (result.rows[0]?.candidateCount ?? 0) > changes.length };
     },
 
     async listPurgeablePhotos(deletedBefore) {

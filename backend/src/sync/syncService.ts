@@ -64,11 +64,10 @@ export async function pullRecords(
   ownerId: string,
   since = INITIAL_CURSOR,
 ): Promise<PullResult> {
-  const changes = await repository.listChanges(ownerId, since, MAX_BATCH_SIZE + 1);
-  const page = changes.slice(0, MAX_BATCH_SIZE);
+  const { changes, hasMore } = await repository.listChanges(ownerId, since, MAX_BATCH_SIZE);
   return {
-    records: page.map(({ record }) => ({ ...record, ownerId })),
-    cursor: page.at(-1)?.cursor ?? since,
-    hasMore: changes.length > page.length,
+    records: changes.map(({ record }) => ({ ...record, ownerId })),
+    cursor: changes.at(-1)?.cursor ?? since,
+    hasMore,
   };
 }

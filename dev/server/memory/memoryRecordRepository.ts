@@ -61,7 +61,8 @@ export function createMemoryRecordRepository(recordsByAccountId: Map<string, Acc
     async listChanges(ownerId, afterCursor, limit) {
       const normalizedCursor = normalizeCursor(afterCursor);
       const changes = [...(recordsByAccountId.get(ownerId)?.values() ?? [])];
-      return changes.filter((change) => change.cursor > normalizedCursor).slice(0, limit);
+      const laterChanges = changes.filter((change) => change.cursor > normalizedCursor);
+      return { changes: laterChanges.slice(0, limit), hasMore: laterChanges.length > limit };
     },
 
     async listPurgeablePhotos(deletedBefore) {
