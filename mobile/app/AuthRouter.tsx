@@ -5,6 +5,7 @@ import { Screen } from '../components/ui/Screen';
 import { useAuthService } from '../contexts/AuthContext';
 import { SessionProvider } from '../contexts/SessionProvider';
 import { AccountRouter } from './AccountRouter';
+import { OrphanedDataScreen } from './screens/auth/OrphanedDataScreen';
 import { SignInFlow } from './screens/auth/SignInFlow';
 
 export function AuthRouter(): ReactNode {
@@ -22,6 +23,8 @@ export function AuthRouter(): ReactNode {
       );
     case 'signedOut':
       return <SignInFlow expiredEmail={authState.expiredEmail} />;
+    case 'hasOrphanedData':
+      return <OrphanedDataScreen {...authState.actions} />;
     case 'signedIn':
       return (
         <SessionProvider key={authState.session.accountId} session={authState.session}>

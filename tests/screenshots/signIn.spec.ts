@@ -41,3 +41,19 @@ test('first run', async ({ page, account, captureState }) => {
   await getButton(page, /^Currency/).tap();
   await captureState('currency-picker');
 });
+
+test('an account that the server no longer has', async ({ page, account, openApp, captureState }) => {
+  await openApp();
+  await account.deleteAccount();
+  await page.reload();
+  await page.getByText('Please sign in again.').waitFor();
+  await captureState('sign-in-expired');
+
+  await requestCode(page, account.email);
+  await getTextbox(page, 'Six-digit code').fill(readSignInCode(account.email));
+  await getButton(page, 'Restore from this phone').waitFor();
+  await captureState('sign-in-restore');
+
+  await getButton(page, 'Restore from this phone').tap();
+  await page.getByRole('tab', { name: 'Calendar' }).waitFor();
+});

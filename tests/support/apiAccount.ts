@@ -67,6 +67,10 @@ export async function createApiAccount(email = generateEmail()) {
     return Buffer.from(await response.arrayBuffer());
   }
 
+  async function deleteAccount() {
+    await sendRequest('/account', { method: 'DELETE', headers });
+  }
+
   async function seedPractice(currentTime: Date, size: PracticeSize = DEMO_PRACTICE_SIZE, seed = 1) {
     const practice = generatePractice({ accountId, seed, currentTime, ...size });
     await pushRecords([practice.settings, ...practice.records]);
@@ -74,5 +78,16 @@ export async function createApiAccount(email = generateEmail()) {
     return practice;
   }
 
-  return { email, accountId, headers, pushRecords, pullPage, pullRecords, uploadPhoto, downloadPhoto, seedPractice };
+  return {
+    email,
+    accountId,
+    headers,
+    pushRecords,
+    pullPage,
+    pullRecords,
+    uploadPhoto,
+    downloadPhoto,
+    deleteAccount,
+    seedPractice,
+  };
 }

@@ -1,5 +1,5 @@
 import type { Adapters } from '@dermafolio/mobile/lib/adapters/adapters';
-import { nativeDatabaseFiles } from '@dermafolio/mobile/lib/adapters/native/nativeDatabaseFiles';
+import { nativeAdapters } from '@dermafolio/mobile/lib/adapters/native/nativeAdapters';
 import { TextInput } from 'react-native';
 import { BrowserCameraPreview } from './BrowserCameraPreview';
 import { browserContacts } from './browserContacts';
@@ -21,7 +21,8 @@ export function createBrowserAdapters(): Adapters {
   preserveCoveredScreenLayout();
 
   return {
-    databaseFiles: nativeDatabaseFiles,
+    databaseFiles: nativeAdapters.databaseFiles,
+    deviceStorage: nativeAdapters.deviceStorage,
     tokenStorage: {
       getValue: async (key) => localStorage.getItem(key),
       setValue: async (key, value) => localStorage.setItem(key, value),

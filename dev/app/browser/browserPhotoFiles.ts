@@ -2,8 +2,8 @@ import type { PhotoFiles } from '@dermafolio/mobile/lib/adapters/photoFiles';
 import { clear, createStore, del, get, keys, set } from 'idb-keyval';
 
 /** Stores the photos' bytes in IndexedDB. */
-export function openBrowserPhotoFiles(accountId: string): PhotoFiles {
-  const store = createStore(`photos-${accountId}`, 'files');
+export function openBrowserPhotoFiles(storageId: string): PhotoFiles {
+  const store = createStore(`photos-${storageId}`, 'files');
   const objectUrls = new Map<string, string>();
 
   async function readFile(uri: string): Promise<Uint8Array> {

@@ -1,5 +1,6 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { AppProviders } from '../../app/AppProviders';
+import { OrphanedDataScreen } from '../../app/screens/auth/OrphanedDataScreen';
 import { SignInFlow } from '../../app/screens/auth/SignInFlow';
 import { AuthContext } from '../../contexts/AuthContext';
 import { ApiError } from '../../lib/api/apiError';
@@ -44,4 +45,19 @@ test.each([
   await userEvent.paste(await screen.findByLabelText('Six-digit code'), '482913');
 
   expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
+});
+
+test('orphaned data is erased only after a confirmation', async () => {
+  const eraseData = jest.fn(async () => {});
+  render(
+    <AppProviders adapters={createTestAdapters()}>
+      <OrphanedDataScreen adoptData={jest.fn()} eraseData={eraseData} />
+    </AppProviders>,
+  );
+
+  await userEvent.press(screen.getByRole('button', { name: 'Erase it' }));
+  expect(eraseData).not.toHaveBeenCalled();
+
+  await userEvent.press(screen.getByRole('button', { name: 'Erase everything' }));
+  expect(eraseData).toHaveBeenCalledTimes(1);
 });

@@ -4,6 +4,7 @@ import type { Contacts } from './contacts';
 import type { DatabaseFiles } from './databaseFiles';
 import type { DateTimeInputProps } from './dateTimeInput';
 import type { DeviceAuthentication } from './deviceAuthentication';
+import type { DeviceStorage } from './deviceStorage';
 import type { DocumentPicker } from './documentPicker';
 import type { Links } from './links';
 import type { PhotoFiles } from './photoFiles';
@@ -16,7 +17,8 @@ import type { ViewCapture } from './viewCapture';
 export interface Adapters {
   databaseFiles: DatabaseFiles;
   tokenStorage: TokenStorage;
-  openPhotoFiles(accountId: string): PhotoFiles;
+  deviceStorage: DeviceStorage;
+  openPhotoFiles(storageId: string): PhotoFiles;
   photoPicker: PhotoPicker;
   CameraPreview: ComponentType<CameraPreviewProps>;
   viewCapture: ViewCapture;

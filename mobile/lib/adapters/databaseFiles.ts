@@ -2,7 +2,7 @@ import type { SqlConnection } from '../database/database';
 
 /** One SQLite file per account. */
 export interface DatabaseFiles {
-  openConnection(accountId: string): Promise<SqlConnection>;
+  openConnection(storageId: string): Promise<SqlConnection>;
   /** The account's connection must be closed. */
-  deleteDatabase(accountId: string): Promise<void>;
+  deleteDatabase(storageId: string): Promise<void>;
 }

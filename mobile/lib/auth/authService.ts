@@ -8,8 +8,8 @@ import type { RootDatabase } from '../database/database';
 import { getSyncMetadata } from '../database/syncMetadata';
 import { resetSyncState } from '../sync/pendingRecords';
 import { createSyncEngine, type SyncEngine } from '../sync/syncEngine';
-import { createAccountDatabases } from './accountDatabases';
 import { clearCredentials, loadCredentials, saveCredentials, saveTokens, type Credentials } from './credentials';
+import { createLocalAccounts, type LocalAccount } from './localAccounts';
 
 /** Everything that belongs to the signed-in account. No part of it is shared with another account. */
 export interface Session {
@@ -21,11 +21,21 @@ export interface Session {
   syncEngine: SyncEngine;
 }
 
+/**
+ * The device holds data of an account that the server no longer has: it was deleted, or is missing from a restored
+ * backup. The address now has a new account, and each action completes the sign-in to it.
+ */
+export interface OrphanedDataActions {
+  adoptData(): Promise<void>;
+  eraseData(): Promise<void>;
+}
+
 export type AuthState =
   | { status: 'loading' }
   | { status: 'failed' }
   /** `expiredEmail` is set when the server ended the session. */
   | { status: 'signedOut'; expiredEmail: string | null }
+  | { status: 'hasOrphanedData'; actions: OrphanedDataActions }
   | { status: 'signedIn'; session: Session };
 
 export interface AuthService {
@@ -43,7 +53,7 @@ export interface AuthService {
 export function createAuthService(apiUrl: string, adapters: Adapters): AuthService {
   const { tokenStorage } = adapters;
   const authApi = createAuthApi(apiUrl);
-  const databases = createAccountDatabases(adapters.databaseFiles);
+  const localAccounts = createLocalAccounts(adapters);
   const stateStore = createStore<AuthState>(() => ({ status: 'loading' }));
   // Serializes writes to tokenStorage, so that a refresh cannot store its tokens after sign-out has cleared them.
   const enqueueStorageTask = createTaskQueue();
@@ -54,7 +64,7 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
     stateStore.setState(state, true);
   }
 
-  function startSession({ email, ...tokens }: Credentials, database: RootDatabase): void {
+  function startSession({ email, ...tokens }: Credentials, database: RootDatabase, storageId: string): void {
     sessionController = new AbortController();
     const { signal } = sessionController;
     const api = createAccountApi({
@@ -67,12 +77,21 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
         }),
       onSessionExpired: () => void expireSession(email, signal),
     });
-    const photoFiles = adapters.openPhotoFiles(tokens.accountId);
+    const photoFiles = adapters.openPhotoFiles(storageId);
     const syncEngine = createSyncEngine({ database, api, photoFiles });
     setState({
       status: 'signedIn',
       session: { accountId: tokens.accountId, email, database, api, photoFiles, syncEngine },
     });
+  }
+
+  async function completeSignIn(credentials: Credentials, storageId: string): Promise<void> {
+    const account: LocalAccount = { email: credentials.email, accountId: credentials.accountId, storageId };
+    const database = await localAccounts.getDatabase(account);
+    await resetSyncState(database);
+    await localAccounts.saveAccount(account);
+    await enqueueStorageTask(() => saveCredentials(tokenStorage, credentials));
+    startSession(credentials, database, storageId);
   }
 
   function stopSession(expiredEmail: string | null): void {
@@ -107,10 +126,11 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
         const credentials = await loadCredentials(tokenStorage);
         if (!credentials) return setState({ status: 'signedOut', expiredEmail: null });
 
-        const database = await databases.getDatabase(credentials.accountId);
+        const account = await localAccounts.getAccount(credentials);
+        const database = await localAccounts.getDatabase(account);
         const { hasSignedIn } = await getSyncMetadata(database);
         // The iOS keychain can survive reinstalling the app; the database cannot.
-        if (hasSignedIn) startSession(credentials, database);
+        if (hasSignedIn) startSession(credentials, database, account.storageId);
         else await endSession();
       } catch (error) {
         console.error('Failed to restore the session', error);
@@ -122,10 +142,17 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
 
     async signIn(email, code) {
       const credentials = { ...(await authApi.verifyCode({ email, code })), email };
-      const database = await databases.getDatabase(credentials.accountId);
-      await resetSyncState(database);
-      await enqueueStorageTask(() => saveCredentials(tokenStorage, credentials));
-      startSession(credentials, database);
+      const account = await localAccounts.getAccount(credentials);
+      if (account.accountId === credentials.accountId) return completeSignIn(credentials, account.storageId);
+
+      const actions: OrphanedDataActions = {
+        adoptData: () => completeSignIn(credentials, account.storageId),
+        async eraseData() {
+          await localAccounts.eraseAccount(account);
+          await completeSignIn(credentials, credentials.accountId);
+        },
+      };
+      setState({ status: 'hasOrphanedData', actions });
     },
 
     async signOut() {
@@ -136,16 +163,11 @@ export function createAuthService(apiUrl: string, adapters: Adapters): AuthServi
       await adapters.sharing.deleteSharedFiles();
     },
 
-    async deleteAccount({ accountId, api, photoFiles }) {
-      deletionRequest = api.deleteAccount();
+    async deleteAccount(session) {
+      deletionRequest = session.api.deleteAccount();
       await deletionRequest;
       await endSession();
-      // Started together, so that one failure does not prevent the others.
-      await Promise.all([
-        databases.deleteDatabase(accountId),
-        photoFiles.deleteAllFiles(),
-        adapters.sharing.deleteSharedFiles(),
-      ]);
+      await localAccounts.eraseAccount(await localAccounts.getAccount(session));
     },
   };
 }

@@ -36,6 +36,8 @@ export function resetSyncState(database: Database): Promise<void> {
     for (const tableName of RECORD_TABLE_NAMES) {
       await database.writeTable(tableName, `UPDATE ${tableName} SET syncState = 'pending', syncError = NULL`);
     }
+    // The id differs when this database was adopted from an account that the server no longer has.
+    await database.writeTable('settings', 'UPDATE OR IGNORE settings SET id = ?', [database.accountId]);
     await updateSyncMetadata(database, { cursor: null, lastSyncTime: null, hasSignedIn: true });
   });
 }

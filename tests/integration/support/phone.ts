@@ -11,6 +11,7 @@ export const EMAIL = 'anna@example.com';
 /** The app below its screens, with the storage of one phone. */
 export function createPhone(server) {
   const keychain = new Map();
+  const storedItems = new Map();
   const connectionsByAccountId = new Map();
   const deletePhotoFiles = vi.fn();
   const adapters = {
@@ -19,10 +20,16 @@ export function createPhone(server) {
       setValue: async (key, value) => void keychain.set(key, value),
       deleteValue: async (key) => void keychain.delete(key),
     },
+    deviceStorage: {
+      getItem: async (key) => storedItems.get(key) ?? null,
+      setItem: async (key, value) => void storedItems.set(key, value),
+      removeItem: async (key) => void storedItems.delete(key),
+    },
     databaseFiles: {
       async openConnection(accountId) {
         if (!connectionsByAccountId.has(accountId)) connectionsByAccountId.set(accountId, await createTestConnection());
-        return connectionsByAccountId.get(accountId);
+        // Like a file, the database keeps its content when it is closed.
+        return { ...connectionsByAccountId.get(accountId), close: async () => {} };
       },
       deleteDatabase: async (accountId) => void connectionsByAccountId.delete(accountId),
     },

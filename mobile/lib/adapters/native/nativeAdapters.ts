@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Adapters } from '../adapters';
 import { NativeCameraPreview } from './NativeCameraPreview';
 import { nativeContacts } from './nativeContacts';
@@ -15,6 +16,7 @@ import { nativeViewCapture } from './nativeViewCapture';
 export const nativeAdapters: Adapters = {
   databaseFiles: nativeDatabaseFiles,
   tokenStorage: nativeTokenStorage,
+  deviceStorage: AsyncStorage,
   openPhotoFiles: openNativePhotoFiles,
   photoPicker: nativePhotoPicker,
   CameraPreview: NativeCameraPreview,

@@ -1,13 +1,13 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { DatabaseFiles } from '../databaseFiles';
 
-function getFileName(accountId: string): string {
-  return `${accountId}.db`;
+function getFileName(storageId: string): string {
+  return `${storageId}.db`;
 }
 
 export const nativeDatabaseFiles: DatabaseFiles = {
-  async openConnection(accountId) {
-    const sqlite = await openDatabaseAsync(getFileName(accountId));
+  async openConnection(storageId) {
+    const sqlite = await openDatabaseAsync(getFileName(storageId));
     return {
       executeScript: (sql) => sqlite.execAsync(sql),
       executeStatement: (sql, parameters) => sqlite.getAllAsync(sql, parameters),
@@ -15,5 +15,5 @@ export const nativeDatabaseFiles: DatabaseFiles = {
     };
   },
 
-  deleteDatabase: (accountId) => deleteDatabaseAsync(getFileName(accountId)),
+  deleteDatabase: (storageId) => deleteDatabaseAsync(getFileName(storageId)),
 };

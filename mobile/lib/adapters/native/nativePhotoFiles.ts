@@ -10,9 +10,9 @@ function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-export function openNativePhotoFiles(accountId: string): PhotoFiles {
-  const originalDirectory = new Directory(Paths.document, 'photos', accountId);
-  const cacheDirectory = new Directory(Paths.cache, 'photos', accountId);
+export function openNativePhotoFiles(storageId: string): PhotoFiles {
+  const originalDirectory = new Directory(Paths.document, 'photos', storageId);
+  const cacheDirectory = new Directory(Paths.cache, 'photos', storageId);
   const directories = [originalDirectory, cacheDirectory];
 
   return {
