@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { usePullToRefresh } from '../../hooks/useSync';
 import { formatWeekdayDate, parseCalendarDate } from '../../lib/domain/dates';
 import type { TransactionListItem } from '../../lib/domain/finance';
@@ -8,6 +9,9 @@ import { CardSegment } from '../ui/CardSegment';
 import { Text } from '../ui/Text';
 import { VirtualList } from '../ui/VirtualList';
 import { TransactionRow } from './TransactionRow';
+
+/** The header usually fills the screen, so it paints before the rows render. */
+const ROW_DELAY_MS = 50;
 
 interface TransactionListProps {
   /** Sorted by date. */
@@ -27,8 +31,8 @@ export function TransactionList({
   onEndReached,
 }: TransactionListProps): ReactNode {
   const pullToRefresh = usePullToRefresh();
-  // The header usually fills the screen, so it paints before the rows render. One row keeps `emptyState` away.
-  const rows = useDeferredValue(transactions, transactions.slice(0, 1));
+  // Not `useDeferredValue`: FlashList crashes when a render is interrupted. One row prevents `emptyState`.
+  const rows = useHasElapsed(ROW_DELAY_MS) ? transactions : transactions.slice(0, 1);
 
   function renderItem({ item, index }: { item: TransactionListItem; index: number }): ReactElement {
     const isFirstOfDay = rows[index - 1]?.date !== item.date;
