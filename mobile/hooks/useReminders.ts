@@ -12,10 +12,10 @@ import { useAsyncHandler } from './useAsyncHandler';
 import { useProcedureCatalog } from './useCatalog';
 import { useDatabaseAction } from './useDatabaseAction';
 import { useDatabaseQuery } from './useDatabaseQuery';
-import { useToday } from './useToday';
+import { useStartOfToday } from './useStartOfToday';
 
 export function useTomorrowAppointments(): UseQueryResult<AppointmentSummary[]> {
-  const tomorrow = getDaysInterval(addDays(useToday(), 1));
+  const tomorrow = getDaysInterval(addDays(useStartOfToday(), 1));
   return useDatabaseQuery({
     queryKey: ['scheduledAppointments', tomorrow],
     tables: ['appointments', 'clients'],

@@ -20,7 +20,7 @@ import { useDeviceLocale } from '../../../contexts/DeviceLocaleContext';
 import type { AppointmentPrefill } from '../../../hooks/useAppointmentForm';
 import { usePager } from '../../../hooks/usePager';
 import { useWeekSchedule } from '../../../hooks/useSchedule';
-import { useToday } from '../../../hooks/useToday';
+import { useStartOfToday } from '../../../hooks/useStartOfToday';
 import { DAYS_PER_WEEK, formatCalendarHeading, listDays } from '../../../lib/domain/calendarDays';
 import { updatePreferences, usePreferences, type Preferences } from '../../../lib/stores/preferencesStore';
 
@@ -35,7 +35,7 @@ export function CalendarScreen(): ReactNode {
   const view = usePreferences((preferences) => preferences.calendarView);
   const isWeekView = view === 'week';
   const metrics = useGridMetrics(isWeekView);
-  const today = useToday();
+  const today = useStartOfToday();
   // Null follows today, so a calendar that was left on today shows the new day after midnight.
   const [chosenDay, setChosenDay] = useState<Date | null>(null);
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest>({});
