@@ -1,9 +1,16 @@
 import type pg from 'pg';
 import { getOnlyRow } from '../database/pool.js';
+import { CURSOR_EXPRESSION } from '../sync/cursor.js';
 
 export interface Session {
   id: string;
   accountId: string;
+}
+
+export interface AuthenticatedAccount {
+  id: string;
+  /** The cursor of the account's latest change. A pull that starts there needs no second query. */
+  latestCursor: string;
 }
 
 interface TokenRotation {
@@ -15,7 +22,8 @@ interface TokenRotation {
 
 export interface SessionRepository {
   createSession(accountId: string, tokenHash: string, expiresAt: Date): Promise<Session>;
-  hasSession(sessionId: string): Promise<boolean>;
+  /** Returns null when the session is revoked. */
+  findSessionAccount(sessionId: string): Promise<AuthenticatedAccount | null>;
   /**
    * Stores a successor of `tokenHash` and extends the session. A token is valid if it is the session's last used
    * token, whose response may have been lost, or a direct successor of that token. Returns null for any other
@@ -42,9 +50,17 @@ export function createSessionRepository(pool: pg.Pool): SessionRepository {
       return { id: getOnlyRow(result).id, accountId };
     },
 
-    async hasSession(sessionId) {
-      const result = await pool.query('SELECT 1 FROM sessions WHERE id = $1', [sessionId]);
-      return result.rowCount === 1;
+    async findSessionAccount(sessionId) {
+      // The name prepares the statement, which every authenticated request runs.
+      const result = await pool.query<AuthenticatedAccount>({
+        name: 'findSessionAccount',
+        text: `SELECT accounts.id, ${CURSOR_EXPRESSION} AS "latestCursor"
+               FROM sessions
+               JOIN accounts ON accounts.id = sessions.account_id
+               WHERE sessions.id = $1`,
+        values: [sessionId],
+      });
+      return result.rows[0] ?? null;
     },
 
     async rotateRefreshToken({ tokenHash, successorTokenHash, currentTime, expiresAt }) {

@@ -3,7 +3,7 @@ import { jwtVerify, SignJWT } from 'jose';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import type { Tokens } from './authSchemas.js';
-import type { Session } from './sessionRepository.js';
+import type { AuthenticatedAccount, Session } from './sessionRepository.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
@@ -14,8 +14,8 @@ export interface SessionService {
   startSession(accountId: string): Promise<Tokens>;
   refreshSession(refreshToken: string): Promise<Tokens>;
   revokeSession(refreshToken: string): Promise<void>;
-  /** Returns the account id, or throws a 401 error. */
-  verifyAccessToken(accessToken: string): Promise<string>;
+  /** Throws a 401 error for an invalid, expired or revoked token. */
+  verifyAccessToken(accessToken: string): Promise<AuthenticatedAccount>;
 }
 
 function generateRefreshToken(): string {
@@ -44,11 +44,11 @@ export function createSessionService({ repositories, jwtSecret, getCurrentTime }
     return { accessToken, refreshToken, accountId: session.accountId };
   }
 
-  async function decodeAccessToken(accessToken: string): Promise<Session> {
+  async function decodeSessionId(accessToken: string): Promise<string> {
     try {
       const options = { algorithms: [JWT_ALGORITHM], currentDate: getCurrentTime() };
-      const { payload } = await jwtVerify<{ sid: string; sub: string }>(accessToken, await signingKey, options);
-      return { id: payload.sid, accountId: payload.sub };
+      const { payload } = await jwtVerify<{ sid: string }>(accessToken, await signingKey, options);
+      return payload.sid;
     } catch (cause) {
       throw new HttpError('unauthorized', 'accessToken: invalid or expired', { cause });
     }
@@ -82,9 +82,9 @@ export function createSessionService({ repositories, jwtSecret, getCurrentTime }
     },
 
     async verifyAccessToken(accessToken) {
-      const session = await decodeAccessToken(accessToken);
-      if (!(await sessions.hasSession(session.id))) throw new HttpError('unauthorized', 'accessToken: revoked');
-      return session.accountId;
+      const account = await sessions.findSessionAccount(await decodeSessionId(accessToken));
+      if (!account) throw new HttpError('unauthorized', 'accessToken: revoked');
+      return account;
     },
   };
 }

@@ -2,6 +2,7 @@ import type pg from 'pg';
 import type { StorageUsage } from '../account/storageLimits.js';
 import { runTransaction } from '../database/pool.js';
 import { HttpError } from '../http/httpError.js';
+import { CURSOR_EXPRESSION } from './cursor.js';
 import type { RecordKey, StoredRecord } from './storedRecord.js';
 
 export interface RecordChange {
@@ -154,11 +155,9 @@ export function createRecordRepository(pool: pg.Pool): RecordRepository {
     findRecords: (ownerId, keys) => findRecords(pool, ownerId, keys),
 
     async listChanges(ownerId, afterCursor, limit) {
-      // The cursor is formatted in SQL, because a JavaScript Date drops its microseconds.
       // The subquery hides the limit from the planner, which for an underestimated account would otherwise sort
-      // all remaining rows for every page. The name prepares the statement, which every device runs each minute.
+      // all remaining rows for every page.
       const result = await pool.query<RecordRow & { cursor: string; candidateCount: number }>({
-        name: 'listChanges',
         text: `WITH candidates AS (
                  SELECT *
                  FROM records
@@ -170,7 +169,7 @@ export function createRecordRepository(pool: pg.Pool): RecordRepository {
                  FROM candidates
                )
                SELECT ${RECORD_COLUMNS},
-                 to_char(sync_cursor AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"') AS cursor,
+                 ${CURSOR_EXPRESSION} AS cursor,
                  (SELECT count(*)::integer FROM candidates) AS "candidateCount"
                FROM records
                WHERE preceding_bytes < $4

@@ -1,5 +1,5 @@
 import { json, Router } from 'express';
-import { getAccountId } from '../auth/authentication.js';
+import { getAccount, getAccountId } from '../auth/authentication.js';
 import type { Dependencies } from '../dependencies.js';
 import { limitContentLength } from '../http/bodySize.js';
 import { parseRequest } from '../http/validation.js';
@@ -25,7 +25,7 @@ export function createSyncRoutes(dependencies: Dependencies): Router {
 
   router.get('/pull', async (request, response) => {
     const { since } = parseRequest(pullQuerySchema, request.query);
-    const result = await pullRecords(repositories.records, getAccountId(response), since);
+    const result = await pullRecords(repositories.records, getAccount(response), since);
     response.json({ ...result, serverTime: getCurrentTime().toISOString() });
   });
 

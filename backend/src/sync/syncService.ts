@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
+import type { AuthenticatedAccount } from '../auth/sessionRepository.js';
 import type { Dependencies } from '../dependencies.js';
+import { INITIAL_CURSOR } from './cursor.js';
 import { mergeRecord } from './mergeRecord.js';
 import type { RecordRepository } from './recordRepository.js';
 import { formatRecordKey, type StoredRecord } from './storedRecord.js';
 import { MAX_BATCH_SIZE, type RejectedRecord } from './syncSchemas.js';
 import { validateBatch } from './validateBatch.js';
-
-const INITIAL_CURSOR = '1970-01-01T00:00:00.000000Z';
 
 interface PushResult {
   records: StoredRecord[];
@@ -61,9 +61,11 @@ export function pushRecords(
 
 export async function pullRecords(
   repository: RecordRepository,
-  ownerId: string,
+  { id: ownerId, latestCursor }: AuthenticatedAccount,
   since = INITIAL_CURSOR,
 ): Promise<PullResult> {
+  if (since === latestCursor) return { records: [], cursor: since, hasMore: false };
+
   const { changes, hasMore } = await repository.listChanges(ownerId, since, MAX_BATCH_SIZE);
   return {
     records: changes.map(({ record }) => ({ ...record, ownerId })),

@@ -70,7 +70,7 @@ export function createMemoryRepositories(): Repositories {
         }),
     },
     signInCodes: createMemoryCodeRepository(codesByEmail),
-    sessions: createMemorySessionRepository(sessionsById),
+    sessions: createMemorySessionRepository(sessionsById, recordsByAccountId),
     records,
     createRateLimiter: (keyPrefix, limit) =>
       new RateLimiterMemory({ keyPrefix, points: limit.maxCount, duration: limit.windowSeconds }),

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Session, SessionRepository } from '../../../backend/src/auth/sessionRepository';
+import { INITIAL_CURSOR } from '../../../backend/src/sync/cursor';
+import type { AccountRecords } from './memoryRecordRepository';
 
 export interface StoredSession extends Session {
   expiresAt: Date;
@@ -7,7 +9,10 @@ export interface StoredSession extends Session {
   parentHashesByTokenHash: Map<string, string | null>;
 }
 
-export function createMemorySessionRepository(sessionsById: Map<string, StoredSession>): SessionRepository {
+export function createMemorySessionRepository(
+  sessionsById: Map<string, StoredSession>,
+  recordsByAccountId: Map<string, AccountRecords>,
+): SessionRepository {
   function findSession(tokenHash: string): StoredSession | undefined {
     return [...sessionsById.values()].find((session) => session.parentHashesByTokenHash.has(tokenHash));
   }
@@ -20,7 +25,12 @@ export function createMemorySessionRepository(sessionsById: Map<string, StoredSe
       return session;
     },
 
-    hasSession: async (sessionId) => sessionsById.has(sessionId),
+    async findSessionAccount(sessionId) {
+      const session = sessionsById.get(sessionId);
+      if (!session) return null;
+      const changes = [...(recordsByAccountId.get(session.accountId)?.values() ?? [])];
+      return { id: session.accountId, latestCursor: changes.at(-1)?.cursor ?? INITIAL_CURSOR };
+    },
 
     async rotateRefreshToken({ tokenHash, successorTokenHash, currentTime, expiresAt }) {
       const session = findSession(tokenHash);
