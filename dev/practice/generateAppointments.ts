@@ -1,5 +1,5 @@
 import { faker } from '@faker-js/faker/locale/en';
-import { addMinutes, isSameDay, isSaturday, isSunday } from 'date-fns';
+import { addMinutes, isSameDay, isSaturday, isSunday, subDays } from 'date-fns';
 import { setTimeOfDay } from '../../mobile/lib/domain/dates';
 import { sumAmounts } from '../../mobile/lib/domain/money';
 import type { AppointmentStatus } from '../../mobile/types/records';
@@ -8,12 +8,15 @@ import { buildRecord, type ApiRecord } from './recordFactory';
 const MORNING_START_TIMES = ['09:00', '10:30', '12:00'];
 const START_TIMES = [...MORNING_START_TIMES, '14:15', '16:00'];
 const MAX_DURATION_MIN = 90;
+/** Rotations that start within this many days before `currentTime`, or later, omit the inactive clients. */
+const INACTIVE_DAY_COUNT = 60;
 
 interface ScheduleOptions {
   days: Date[];
   currentTime: Date;
   maxDailyAppointmentCount: number;
   fixedStartTimes?: string[];
+  inactiveClientCount?: number;
   clients: ApiRecord<'client'>[];
   procedures: ApiRecord<'procedure'>[];
 }
@@ -50,14 +53,22 @@ function pickPastStatus(): AppointmentStatus {
   ]);
 }
 
-/** In chronological order. Clients are drawn from a shuffled rotation, which spaces out each client's visits. */
+/**
+ * In chronological order. Clients are drawn from a shuffled rotation, which spaces out each client's visits. The last
+ * appointment belongs to the first client, so that she has an upcoming one on any date.
+ */
 export function generateAppointments(options: ScheduleOptions): ApiRecord<'appointment'>[] {
-  const { days, clients, procedures, currentTime } = options;
+  const { days, clients, procedures, currentTime, inactiveClientCount = 0 } = options;
+  const inactivityStart = subDays(currentTime, INACTIVE_DAY_COUNT);
   const starts = days.flatMap((day) => pickStartTimes(day, options).map((time) => setTimeOfDay(day, time)));
   let rotation: [number, ApiRecord<'client'>][] = [];
 
   return starts.flatMap((start) => {
-    if (rotation.length === 0) rotation = faker.helpers.shuffle([...clients.entries()]);
+    if (start === starts.at(-1)) rotation = [...clients.slice(0, 1).entries()];
+    if (rotation.length === 0) {
+      const activeClientCount = clients.length - (start < inactivityStart ? 0 : inactiveClientCount);
+      rotation = faker.helpers.shuffle([...clients.slice(0, activeClientCount).entries()]);
+    }
     return rotation.splice(-1).map(([clientIndex, client]) => {
       const bookedProcedures = pickProcedures(clientIndex, procedures);
       const durationMin = bookedProcedures.reduce((sum, procedure) => sum + procedure.durationMin, 0);

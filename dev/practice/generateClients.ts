@@ -36,10 +36,12 @@ function buildPhoneNumber(clientIndex: number): string {
 export function generateClients(clientCount: number, currentTime: Date): ApiRecord<'client'>[] {
   return Array.from({ length: clientCount }, (_, index) => {
     const nextBirthday = addDays(currentTime, (index * 37 + 4) % 365);
+    // The first clients get the portraits, which show young women.
+    const maxAge = index < FIXED_CLIENTS.length ? 35 : 62;
     return buildRecord('client', {
       name: `${faker.person.firstName('female')} ${faker.person.lastName()}`,
       phone: buildPhoneNumber(index),
-      birthDate: convertToCalendarDate(subYears(nextBirthday, faker.number.int({ min: 23, max: 62 }))),
+      birthDate: convertToCalendarDate(subYears(nextBirthday, faker.number.int({ min: 23, max: maxAge }))),
       skinType: faker.helpers.arrayElement(['normal', 'dry', 'oily', 'combination', 'sensitive'] as const),
       allergies: pickOccasionally(ALLERGIES, 0.12),
       contraindications: pickOccasionally(CONTRAINDICATIONS, 0.06),

@@ -13,6 +13,8 @@ import { buildRecord, type ApiRecord } from './recordFactory';
 export interface PracticeSize {
   clientCount: number;
   photographedClientCount: number;
+  /** The last clients, who have stopped booking. Those whose procedure repeats are due back. */
+  inactiveClientCount?: number;
   pastDayCount: number;
   /** Each working day has from 1 to this many appointments. */
   maxDailyAppointmentCount: number;
@@ -36,6 +38,7 @@ export interface Practice {
 export const DEMO_PRACTICE_SIZE: PracticeSize = {
   clientCount: 42,
   photographedClientCount: 3,
+  inactiveClientCount: 9,
   pastDayCount: 183,
   maxDailyAppointmentCount: 3,
 };
@@ -79,7 +82,7 @@ function generateExpenses(day: Date): ApiRecord<'transaction'>[] {
 
 /** A practice that is dated around `currentTime`. Equal options give equal records. */
 export function generatePractice(options: PracticeOptions): Practice {
-  const { accountId, currentTime, maxDailyAppointmentCount, fixedStartTimes } = options;
+  const { accountId, currentTime, maxDailyAppointmentCount, fixedStartTimes, inactiveClientCount } = options;
   faker.seed(options.seed);
 
   const days = eachDayOfInterval({
@@ -93,6 +96,7 @@ export function generatePractice(options: PracticeOptions): Practice {
     currentTime,
     maxDailyAppointmentCount,
     fixedStartTimes,
+    inactiveClientCount,
     clients,
     procedures: library.procedures,
   });
