@@ -10,13 +10,16 @@ interface CardSegmentProps {
   children: ReactNode;
 }
 
-/** One item of a virtualized list, styled so that consecutive items form a card. */
+/**
+ * One item of a virtualized list, styled so that consecutive items form a card. Its height does not depend on its
+ * position: FlashList can keep an estimate that is within 1 px of the measured height, which leaves a gap between rows.
+ */
 export function CardSegment({ isFirst, isLast, children }: CardSegmentProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <Divider />}
       {children}
-      {!isLast && <Divider />}
     </View>
   );
 }
@@ -30,5 +33,10 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomWidth: 1, borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  last: {
+    marginBottom: -1,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
 }));
