@@ -4,6 +4,7 @@ import {
   dragBlockToSlot,
   emulateAmericanCalendar,
   getBlock,
+  getBox,
   getDay,
   getSlot,
   measureTopDistance,
@@ -33,6 +34,13 @@ test.describe('with an appointment from 10:00 to 11:00 and Friday off', () => {
 
     await getButton(page, 'Undo').tap();
     await expect(getBlock(page, 'Anna Petrova, 10:00 – 11:00')).toBeVisible();
+  });
+
+  test('the undo toast does not cover the + button', async ({ page }) => {
+    await dragBlockToSlot(page, getBlock(page, 'Anna Petrova'), getSlot(page, '12:30'));
+
+    const undoBox = await getBox(getButton(page, 'Undo'));
+    expect(undoBox.y + undoBox.height).toBeLessThan((await getBox(getButton(page, 'New appointment'))).y);
   });
 
   test('a drag onto another day’s time off moves it after a confirmation', async ({ page }) => {

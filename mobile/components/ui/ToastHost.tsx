@@ -2,18 +2,19 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useToasts } from '../../lib/stores/toastStore';
-import { spacing } from '../../lib/theme/tokens';
+import { useFloatingButtonCount, useToasts } from '../../lib/stores/toastStore';
+import { sizes, spacing } from '../../lib/theme/tokens';
 import { PINNED_FOOTER_HEIGHT } from './PinnedFooter';
 import { ToastView } from './ToastView';
 
-/** Renders the toasts above the tab bar, a pinned footer and the keyboard. */
+/** Renders the toasts above the tab bar, a pinned footer, the floating button and the keyboard. */
 export function ToastHost(): ReactNode {
   const toasts = useToasts((state) => state.toasts);
+  const floatingButtonHeight = useFloatingButtonCount((count) => (count > 0 ? sizes.floatingButton : 0));
   const insets = useSafeAreaInsets();
   if (toasts.length === 0) return null;
 
-  const bottom = insets.bottom + PINNED_FOOTER_HEIGHT + spacing.sm;
+  const bottom = insets.bottom + PINNED_FOOTER_HEIGHT + floatingButtonHeight + spacing.sm;
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }} style={[styles.host, { bottom }]}>
       {toasts.map((toast) => (

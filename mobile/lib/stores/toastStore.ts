@@ -19,6 +19,9 @@ export interface Toast extends ToastOptions {
 /** Oldest first. */
 export const useToasts = create<{ toasts: Toast[] }>(() => ({ toasts: [] }));
 
+/** The number of floating buttons on the focused screen. */
+export const useFloatingButtonCount = create<number>(() => 0);
+
 let lastToastId = 0;
 
 /** Replaces the visible toasts, except those with an action: each undo stays available for its full duration. */
