@@ -1,6 +1,7 @@
 import { useSession } from '../contexts/SessionContext';
 import { useFormatters } from '../contexts/SettingsContext';
 import { updateRecord } from '../lib/database/writeRecords';
+import { getFirstName } from '../lib/domain/clientLabels';
 import { formatDateAndTime, type AppointmentSummary } from '../lib/domain/schedule';
 import { changeAppointmentStatus, rescheduleAppointment } from '../lib/repositories/appointments';
 import { showToast, showUndoToast } from '../lib/stores/toastStore';
@@ -10,7 +11,7 @@ import { useConflictConfirmation } from './useBookingConflicts';
 /** Each action reports its result in a toast. Those that occupy a new time first confirm its conflicts. */
 interface AppointmentActions {
   cancelAppointments(ids: string[]): Promise<void>;
-  markNoShow(id: string): Promise<void>;
+  markNoShow(id: string, clientName?: string): Promise<void>;
   /** Returns a cancelled appointment or a no-show to scheduled. */
   rebookAppointment(appointment: Appointment): Promise<void>;
   moveAppointment(appointment: AppointmentSummary, start: Date): Promise<void>;
@@ -35,10 +36,10 @@ export function useAppointmentActions(): AppointmentActions {
     showUndoToast(message, () => changeAppointmentStatus(database, ids, 'scheduled'), 'close-circle-outline');
   }
 
-  async function markNoShow(id: string): Promise<void> {
+  async function markNoShow(id: string, clientName = 'Client'): Promise<void> {
     await changeAppointmentStatus(database, [id], 'no_show');
     const undoChange = (): Promise<void> => changeAppointmentStatus(database, [id], 'scheduled');
-    showUndoToast('Marked as a no-show', undoChange, 'person-remove-outline');
+    showUndoToast(`${getFirstName(clientName)} marked as a no-show`, undoChange, 'person-remove-outline');
   }
 
   async function rebookAppointment(appointment: Appointment): Promise<void> {

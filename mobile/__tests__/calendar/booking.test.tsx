@@ -177,6 +177,22 @@ describe('appointment detail', () => {
     expect(await screen.findByText('No-show')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Mark no-show', 'No-show'],
+    ['Cancel appointment', 'Cancelled'],
+  ])('ignores the second tap of a double tap on %s, which lands on Delete', async (actionName, statusLabel) => {
+    const appointment = await insertAppointment();
+    await openDetail(appointment);
+    const frozenClock = jest.replaceProperty(globalThis, 'performance', { ...performance, now: () => 0 });
+
+    await pressControl(actionName);
+    await screen.findByText(statusLabel);
+    await pressControl('Delete');
+    frozenClock.restore();
+
+    expect(await findRecord(database, 'appointment', appointment.id)).toMatchObject({ deletedAt: null });
+  });
+
   test('warns before rebooking into a time that has been taken', async () => {
     const cancelled = await insertAppointment({ status: 'cancelled' });
     await insertAppointment();

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAppointmentActions } from '../../hooks/useAppointmentActions';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useDeleteWithUndo } from '../../hooks/useRecords';
 import { canChangeStatus } from '../../lib/domain/appointmentStatus';
 import type { Appointment, Client } from '../../types/records';
@@ -23,8 +24,16 @@ export function AppointmentActionList({ appointment, client, onBookAgain }: Appo
   const navigation = useNavigation();
   const currentTime = useCurrentTime();
   const deleteWithUndo = useDeleteWithUndo();
-  const [markNoShow] = useAsyncHandler(useAppointmentActions().markNoShow);
+  const actions = useAppointmentActions();
+  // The status change moves the "Delete" row to the position of "Mark no-show" or "Cancel appointment".
+  const doubleTapGuard = useDoubleTapGuard();
+  const [markNoShow] = useAsyncHandler(async () => {
+    if (doubleTapGuard.isSecondTap()) return;
+    doubleTapGuard.recordFirstTap();
+    await actions.markNoShow(id, client?.name);
+  });
   const [deleteAppointment] = useAsyncHandler(async () => {
+    if (doubleTapGuard.isSecondTap()) return;
     await deleteWithUndo({ recordType: 'appointment', ids: [id], message: 'Appointment deleted' });
     navigation.goBack();
   });
@@ -42,9 +51,11 @@ export function AppointmentActionList({ appointment, client, onBookAgain }: Appo
         )}
         {status !== 'scheduled' && <Row icon="calendar-outline" title="Book again" hasChevron onPress={onBookAgain} />}
         {canChangeStatus(status, 'no_show') && (
-          <Row icon="person-remove-outline" title="Mark no-show" onPress={() => markNoShow(id)} />
+          <Row icon="person-remove-outline" title="Mark no-show" onPress={markNoShow} />
         )}
-        {canChangeStatus(status, 'cancelled') && <CancelAppointmentRow appointment={appointment} />}
+        {canChangeStatus(status, 'cancelled') && (
+          <CancelAppointmentRow appointment={appointment} doubleTapGuard={doubleTapGuard} />
+        )}
         {status !== 'completed' && (
           <Row icon="trash-outline" title="Delete" titleColor="danger" onPress={deleteAppointment} />
         )}

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useAppointmentActions } from '../../hooks/useAppointmentActions';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
 import { useDatabaseAction } from '../../hooks/useDatabaseAction';
+import type { DoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { formatCount } from '../../lib/domain/labels';
 import { listFollowingAppointmentIds } from '../../lib/repositories/appointments';
 import type { Appointment } from '../../types/records';
@@ -9,8 +10,13 @@ import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Row } from '../ui/Row';
 
+interface CancelAppointmentRowProps {
+  appointment: Appointment;
+  doubleTapGuard: DoubleTapGuard;
+}
+
 /** Cancels at once, with undo. Within a series it first asks whether to include the following appointments. */
-export function CancelAppointmentRow({ appointment }: { appointment: Appointment }): ReactNode {
+export function CancelAppointmentRow({ appointment, doubleTapGuard }: CancelAppointmentRowProps): ReactNode {
   const listFollowingIds = useDatabaseAction(listFollowingAppointmentIds);
   const [cancelAppointments] = useAsyncHandler(useAppointmentActions().cancelAppointments);
   const [followingIds, setFollowingIds] = useState<string[]>([]);
@@ -22,6 +28,8 @@ export function CancelAppointmentRow({ appointment }: { appointment: Appointment
   }
 
   const [requestCancellation] = useAsyncHandler(async () => {
+    if (doubleTapGuard.isSecondTap()) return;
+    doubleTapGuard.recordFirstTap();
     const ids = await listFollowingIds(appointment);
     if (ids.length === 0) cancelAppointments([appointment.id]);
     else setFollowingIds(ids);

@@ -5,6 +5,7 @@ import { Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { SheetController } from '../../hooks/useSheet';
 import { confirmDiscard } from '../../lib/stores/confirmationStore';
 import { ANIMATION_DURATION_MS, radii, spacing } from '../../lib/theme/tokens';
@@ -47,11 +48,17 @@ export function Sheet({
   const sheetRef = useRef<BottomSheet>(null);
   const sheetId = useId();
   const scrollViewRef = useFocusedInputScroll();
+  const { recordFirstTap, isSecondTap } = useDoubleTapGuard();
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedChanges || (await confirmDiscard())) closeSheet();
   }
 
+  function handleBackdropPress(): void {
+    if (!isSecondTap()) void requestClose();
+  }
+
+  useEffect(() => recordFirstTap(), [recordFirstTap]);
   useEffect(() => Keyboard.dismiss(), []);
 
   const notifyClosed = useEffectEvent(onClosed);
@@ -94,7 +101,7 @@ export function Sheet({
         handleComponent={null}
         backgroundComponent={null}
         backdropComponent={({ animatedIndex }) => (
-          <SheetBackdrop animatedIndex={animatedIndex} onPress={requestClose} />
+          <SheetBackdrop animatedIndex={animatedIndex} onPress={handleBackdropPress} />
         )}
         style={styles.sheet}
         onClose={isClosing ? undefined : onClosed}
