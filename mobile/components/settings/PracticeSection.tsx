@@ -52,7 +52,7 @@ export function PracticeSection(): ReactNode {
           hasChevron
           onPress={() => navigation.navigate('WorkingHours')}
         />
-        <Row icon="airplane-outline" title="Time off" hasChevron onPress={() => navigation.navigate('TimeOff')} />
+        <Row icon="sunny-outline" title="Time off" hasChevron onPress={() => navigation.navigate('TimeOff')} />
         <Row
           icon="grid-outline"
           title="Slot length"

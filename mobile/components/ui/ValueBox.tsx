@@ -27,5 +27,6 @@ export function ValueBox({ valueText, placeholder, icon, hasError, hasChevron }:
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, paddingVertical: spacing.xxs },
+  // The negative margin keeps a date on one line in a half-width field of a 320 px screen.
+  value: { flex: 1, marginRight: -spacing.sm, paddingVertical: spacing.xxs },
 });
