@@ -2,14 +2,8 @@ import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useSession } from '../contexts/SessionContext';
 import { useFormatters, useSettings } from '../contexts/SettingsContext';
-import {
-  findActiveProcedures,
-  findProcedures,
-  sumProcedures,
-  type Booking,
-  type BookingTime,
-} from '../lib/domain/booking';
-import type { Catalog } from '../lib/domain/catalog';
+import { sumProcedures, type Booking, type BookingTime } from '../lib/domain/booking';
+import { findActiveItems, findItems, type Catalog } from '../lib/domain/catalog';
 import { convertToCalendarDate, convertToTimeOfDay } from '../lib/domain/dates';
 import { appointmentFormSchema, type AppointmentFormValues } from '../lib/forms/appointmentForm';
 import { createBooking, updateBooking } from '../lib/repositories/appointments';
@@ -63,7 +57,7 @@ export function useAppointmentForm(options: AppointmentFormOptions): Appointment
   }
 
   const [defaultValues] = useState((): AppointmentFormValues => {
-    const procedures = findActiveProcedures(catalog, prefill.procedureIds ?? []);
+    const procedures = findActiveItems(catalog, prefill.procedureIds ?? []);
     const { durationMin, price } = appointment ?? getTotals(procedures);
     return {
       client: { isNew: false, id: appointment?.clientId ?? prefill.clientId ?? '', name: '', phone: '' },
@@ -79,7 +73,7 @@ export function useAppointmentForm(options: AppointmentFormOptions): Appointment
   const [editedFields, setEditedFields] = useState((): Record<DerivedField, boolean> => {
     if (!appointment) return { start: prefill.start !== undefined, durationMin: false, price: false };
     // A stored value that differs from the Library's was agreed with the client, so it counts as edited.
-    const { durationMin, price } = getTotals(findProcedures(catalog, appointment.procedureIds));
+    const { durationMin, price } = getTotals(findItems(catalog, appointment.procedureIds));
     return { start: true, durationMin: appointment.durationMin !== durationMin, price: appointment.price !== price };
   });
 
@@ -104,7 +98,7 @@ export function useAppointmentForm(options: AppointmentFormOptions): Appointment
 
   function selectProcedures(procedureIds: string[], createdProcedure?: Procedure): void {
     const { setValue } = editor.form;
-    const existingProcedures = findProcedures(catalog, procedureIds).filter(({ id }) => id !== createdProcedure?.id);
+    const existingProcedures = findItems(catalog, procedureIds).filter(({ id }) => id !== createdProcedure?.id);
     const { durationMin, price } = getTotals(existingProcedures.concat(createdProcedure ?? []));
 
     setValue('procedureIds', procedureIds, { shouldDirty: true, shouldValidate: procedureIds.length > 0 });

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { addDays } from 'date-fns';
 import { useFormatters, useSettings } from '../contexts/SettingsContext';
-import { findProcedures } from '../lib/domain/booking';
+import { findItems } from '../lib/domain/catalog';
 import { getDaysInterval } from '../lib/domain/intervals';
 import { fillReminderTemplate } from '../lib/domain/reminders';
 import type { AppointmentSummary } from '../lib/domain/schedule';
@@ -37,7 +37,7 @@ export function useReminder(
   const { data: catalog } = useProcedureCatalog();
   const [markReminded] = useAsyncHandler(useDatabaseAction(markAppointmentReminded));
 
-  const procedures = catalog ? findProcedures(catalog, appointment.procedureIds) : [];
+  const procedures = catalog ? findItems(catalog, appointment.procedureIds) : [];
   const details = {
     clientName,
     start: new Date(appointment.start),

@@ -3,8 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { isReportOverdue } from '../../lib/domain/appointmentStatus';
-import { findProcedures, getNextVisitDay } from '../../lib/domain/booking';
-import type { Catalog } from '../../lib/domain/catalog';
+import { getNextVisitDay } from '../../lib/domain/booking';
+import { findItems, type Catalog } from '../../lib/domain/catalog';
 import { formatDateAndTime } from '../../lib/domain/schedule';
 import { showToast } from '../../lib/stores/toastStore';
 import type { Appointment, Client, Procedure } from '../../types/records';
@@ -34,7 +34,7 @@ export function AppointmentDetails({ appointment, client, catalog }: Appointment
   const formatters = useFormatters();
   const currentTime = useCurrentTime();
   const [isBookingAgain, setIsBookingAgain] = useState(false);
-  const nextVisitDay = getNextVisitDay(new Date(start), findProcedures(catalog, procedureIds));
+  const nextVisitDay = getNextVisitDay(new Date(start), findItems(catalog, procedureIds));
 
   function announceBooking(bookedStart: Date): void {
     showToast({ message: `Booked for ${formatDateAndTime(bookedStart, formatters)}`, icon: 'calendar-outline' });

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext';
 import type { ReportForm } from '../../hooks/useReportForm';
-import type { Catalog } from '../../lib/domain/catalog';
+import { findItems, type Catalog } from '../../lib/domain/catalog';
 import { buildDraftUsage, type DraftUsage } from '../../lib/domain/reportDraft';
 import type { Client, Product } from '../../types/records';
 import { ProductPickerSheet } from '../library/ProductPickerSheet';
@@ -41,7 +41,7 @@ export function ReportProductsSection({ form, client, catalog }: ReportProductsS
   return (
     <>
       <SectionHeader title="Products used" action={isEmpty ? undefined : addAction} />
-      <ProductWarningBanner products={productIds.flatMap((id) => catalog.itemsById[id] ?? [])} client={client} />
+      <ProductWarningBanner products={findItems(catalog, productIds)} client={client} />
       {isEmpty ? (
         <ChipGroup>
           <Chip icon="add" label="Add product" onPress={openPicker} />

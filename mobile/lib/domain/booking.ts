@@ -1,7 +1,8 @@
 import { addDays, addWeeks } from 'date-fns';
 import type { Procedure } from '../../types/records';
-import type { Catalog } from './catalog';
+import { findActiveItems, type Catalog } from './catalog';
 import { sumAmounts } from './money';
+import { suggestNextVisit } from './nextSteps';
 
 const SUGGESTED_PROCEDURE_COUNT = 5;
 const DEFAULT_REPEAT_INTERVAL_DAYS = 28;
@@ -38,27 +39,17 @@ export function sumProcedures(procedures: Procedure[]): { durationMin: number; p
   };
 }
 
-/** Skips the ids that sync has not delivered. */
-export function findProcedures(catalog: Catalog<Procedure>, procedureIds: string[]): Procedure[] {
-  return procedureIds.flatMap((id) => catalog.itemsById[id] ?? []);
-}
-
-export function findActiveProcedures(catalog: Catalog<Procedure>, procedureIds: string[]): Procedure[] {
-  return findProcedures(catalog, procedureIds).filter((procedure) => procedure.deletedAt === null);
-}
-
 /** The first few of `rankedIds` and the Library, then any other selected ones. Selecting never reorders them. */
 export function listSuggestedProcedureIds(
   catalog: Catalog<Procedure>,
   rankedIds: string[],
   selectedIds: string[],
 ): string[] {
-  const candidateIds = new Set([...findActiveProcedures(catalog, rankedIds), ...catalog.items].map(({ id }) => id));
+  const candidateIds = new Set([...findActiveItems(catalog, rankedIds), ...catalog.items].map(({ id }) => id));
   return [...new Set([...[...candidateIds].slice(0, SUGGESTED_PROCEDURE_COUNT), ...selectedIds])];
 }
 
 /** The day on which the first of `procedures` is due again, or four weeks later when none has a repeat interval. */
 export function getNextVisitDay(visitStart: Date, procedures: Procedure[]): Date {
-  const intervalsInDays = procedures.flatMap((procedure) => procedure.repeatIntervalDays ?? []);
-  return addDays(visitStart, intervalsInDays.length > 0 ? Math.min(...intervalsInDays) : DEFAULT_REPEAT_INTERVAL_DAYS);
+  return suggestNextVisit(visitStart, procedures)?.day ?? addDays(visitStart, DEFAULT_REPEAT_INTERVAL_DAYS);
 }

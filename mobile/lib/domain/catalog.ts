@@ -28,6 +28,15 @@ export function buildCatalog<Item extends CatalogItem>(allItems: Item[]): Catalo
   };
 }
 
+/** Includes deleted items, and skips the ids that sync has not delivered. */
+export function findItems<Item extends CatalogItem>(catalog: Catalog<Item>, ids: string[]): Item[] {
+  return ids.flatMap((id) => catalog.itemsById[id] ?? []);
+}
+
+export function findActiveItems<Item extends CatalogItem>(catalog: Catalog<Item>, ids: string[]): Item[] {
+  return findItems(catalog, ids).filter((item) => item.deletedAt === null);
+}
+
 /** `item` is undefined while sync has not delivered it. */
 export function formatItemName(item: Pick<CatalogItem, 'name' | 'deletedAt'> | undefined): string {
   if (!item) return 'Not downloaded yet';
@@ -40,8 +49,7 @@ export function formatItemNames(catalog: Catalog<CatalogItem>, ids: string[]): s
 
 /** The non-deleted items, after the deleted ones among `referencedIds`, which are named "(deleted) name". */
 export function listSelectableItems<Item extends CatalogItem>(catalog: Catalog<Item>, referencedIds: string[]): Item[] {
-  const deletedItems = referencedIds
-    .flatMap((id) => catalog.itemsById[id] ?? [])
+  const deletedItems = findItems(catalog, referencedIds)
     .filter((item) => item.deletedAt !== null)
     .map((item) => ({ ...item, name: formatItemName(item) }));
   return [...deletedItems, ...catalog.items];

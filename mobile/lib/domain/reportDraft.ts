@@ -1,5 +1,5 @@
 import type { Photo, Procedure, Product, ProductUnit, ProductUsage, VisitReport } from '../../types/records';
-import type { Catalog } from './catalog';
+import { findActiveItems, type Catalog } from './catalog';
 import type { DisplayedPhoto } from './photos';
 
 export interface DraftUsage extends Pick<ProductUsage, 'id' | 'productId' | 'batch' | 'unit' | 'unitCost'> {
@@ -71,11 +71,12 @@ export function applyProcedureChange(usages: DraftUsage[], change: ProcedureChan
     const isObsolete = previousIds.has(productId) && !currentIds.has(productId);
     return !isObsolete || quantity !== null || batch !== null;
   });
-  const addedUsages = [...currentIds]
-    .filter((id) => !previousIds.has(id) && !usages.some(({ productId }) => productId === id))
-    .flatMap((id) => change.products.itemsById[id] ?? [])
-    .filter((product) => product.deletedAt === null)
-    .map((product) => buildDraftUsage(change.createId(), product));
+  const addedIds = [...currentIds].filter(
+    (id) => !previousIds.has(id) && !usages.some(({ productId }) => productId === id),
+  );
+  const addedUsages = findActiveItems(change.products, addedIds).map((product) =>
+    buildDraftUsage(change.createId(), product),
+  );
   return [...keptUsages, ...addedUsages];
 }
 

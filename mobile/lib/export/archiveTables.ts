@@ -1,7 +1,7 @@
 import { lightFormat } from 'date-fns';
 import { mapInChunks } from '../../utils/chunks';
 import { STATUS_LABELS } from '../domain/appointmentStatus';
-import { buildCatalog, formatItemName, formatItemNames } from '../domain/catalog';
+import { buildCatalog, findActiveItems, formatItemName, formatItemNames } from '../domain/catalog';
 import { SKIN_TYPE_LABELS } from '../domain/clientLabels';
 import { sortByName } from '../domain/collation';
 import { TRANSACTION_TYPE_LABELS } from '../domain/finance';
@@ -54,8 +54,9 @@ export function listCsvBuilders(
   }
 
   function formatProductLines(productIds: string[]): string {
-    const linkedProducts = productIds.flatMap((id) => products.itemsById[id] ?? []);
-    return linkedProducts.flatMap(({ name, deletedAt }) => (deletedAt === null ? name : [])).join('\n');
+    return findActiveItems(products, productIds)
+      .map(({ name }) => name)
+      .join('\n');
   }
 
   return {

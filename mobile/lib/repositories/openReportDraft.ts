@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { findRecord } from '../database/recordRows';
+import { findItems } from '../domain/catalog';
 import { applyProcedureChange, type DraftUsage, type ReportDraft, type ReportValues } from '../domain/reportDraft';
 import { getProcedureCatalog, getProductCatalog } from './catalog';
 import { findDraft, listClientDrafts, storeDraft } from './reportDrafts';
@@ -30,7 +31,7 @@ async function buildNewDraft(database: Database, clientId: string, reportId: str
     notes: '',
     usages: applyProcedureChange([], {
       previousProcedures: [],
-      procedures: procedureIds.flatMap((id) => procedureCatalog.itemsById[id] ?? []),
+      procedures: findItems(procedureCatalog, procedureIds),
       products: await getProductCatalog(database),
       createId: database.createId,
     }),
