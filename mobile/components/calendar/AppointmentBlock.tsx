@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
 import { STATUS_LABELS } from '../../lib/domain/appointmentStatus';
+import { HEALTH_WARNING_LABEL } from '../../lib/domain/clientLabels';
 import { formatWeekdayDate } from '../../lib/domain/dates';
 import { getAppointmentInterval } from '../../lib/domain/intervals';
 import type { AppointmentSummary } from '../../lib/domain/schedule';
@@ -43,7 +44,7 @@ export function AppointmentBlock(props: AppointmentBlockProps): ReactNode {
     timeRange,
     procedureNames,
     isOverdue ? 'Needs a report' : STATUS_LABELS[status],
-    hasHealthWarning && 'Has allergies or contraindications',
+    hasHealthWarning && HEALTH_WARNING_LABEL,
     formatWeekdayDate(start),
   ];
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { HEALTH_WARNING_LABEL } from '../../lib/domain/clientLabels';
 import type { ClientSummary } from '../../lib/repositories/clientSummaries';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
@@ -16,12 +17,7 @@ interface ClientRowProps {
 
 export function ClientRow({ client, subtitle, hasDueBackBadge, isChevronHidden, onOpen }: ClientRowProps): ReactNode {
   const { id, name, hasHealthWarning } = client;
-  const labelParts = [
-    name,
-    hasHealthWarning && 'Has allergies or contraindications',
-    subtitle,
-    hasDueBackBadge && 'Due back',
-  ];
+  const labelParts = [name, hasHealthWarning && HEALTH_WARNING_LABEL, subtitle, hasDueBackBadge && 'Due back'];
   return (
     <Row
       aria-label={labelParts.filter(Boolean).join(', ')}

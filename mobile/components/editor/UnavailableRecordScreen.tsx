@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { NOT_DOWNLOADED_LABEL } from '../../lib/domain/labels';
 import type { RecordMetadata } from '../../types/records';
 import { EmptyState } from '../ui/EmptyState';
 import { QueryFallback } from '../ui/QueryFallback';
@@ -24,7 +25,7 @@ export function UnavailableRecordScreen({ noun, query }: UnavailableRecordScreen
       {query.data === null && (
         <EmptyState
           icon="cloud-download-outline"
-          title="Not downloaded yet"
+          title={NOT_DOWNLOADED_LABEL}
           message={`This ${noun} will appear once this phone has finished syncing.`}
           secondaryAction={backAction}
         />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
-import { formatItemName } from '../../lib/domain/catalog';
+import { formatBatchName, formatItemName } from '../../lib/domain/catalog';
 import { formatUnit } from '../../lib/domain/labels';
 import { getUsageUnit, type DraftUsage } from '../../lib/domain/reportDraft';
 import type { Product } from '../../types/records';
@@ -20,7 +20,7 @@ export function UsageRow({ usage, product, onPress }: UsageRowProps): ReactNode 
     <Row
       onPress={onPress}
       title={formatItemName(product)}
-      subtitle={batch ? `Batch ${batch}` : undefined}
+      subtitle={batch ? formatBatchName(batch) : undefined}
       trailing={
         quantity === null ? (
           <Text variant="captionBold" color="link">

@@ -1,5 +1,5 @@
 import type { RecordType } from '../../types/records';
-import { formatCount } from './labels';
+import { capitalizeText, formatCount } from './labels';
 
 /** A record that the server rejected, or a photo whose upload failed. */
 export interface FailedItem {
@@ -52,7 +52,7 @@ export function countWaitingItems({ waitingCounts }: BackupStatus): number {
 }
 
 export function formatFailedItemTitle({ recordType, name }: FailedItem): string {
-  const noun = RECORD_NOUNS[recordType][0].replace(/^./, (letter) => letter.toUpperCase());
+  const noun = capitalizeText(RECORD_NOUNS[recordType][0]);
   return name ? `${noun}: ${name}` : noun;
 }
 

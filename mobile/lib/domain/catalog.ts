@@ -1,7 +1,7 @@
 import type { Procedure, Product } from '../../types/records';
 import { groupItems } from '../../utils/collections';
 import { sortByName } from './collation';
-import { formatCount, joinDetails } from './labels';
+import { formatCount, joinDetails, NOT_DOWNLOADED_LABEL } from './labels';
 import { formatRepeatInterval } from './repeatInterval';
 import { normalizeText, type SearchFields } from './search';
 
@@ -39,7 +39,7 @@ export function findActiveItems<Item extends CatalogItem>(catalog: Catalog<Item>
 
 /** `item` is undefined while sync has not delivered it. */
 export function formatItemName(item: Pick<CatalogItem, 'name' | 'deletedAt'> | undefined): string {
-  if (!item) return 'Not downloaded yet';
+  if (!item) return NOT_DOWNLOADED_LABEL;
   return item.deletedAt === null ? item.name : `(deleted) ${item.name}`;
 }
 

@@ -13,6 +13,9 @@ export const SKIN_TYPE_LABELS: Record<SkinType, string> = {
   sensitive: 'Sensitive',
 };
 
+/** The accessible name of the warning icon beside a client's name. */
+export const HEALTH_WARNING_LABEL = 'Has allergies or contraindications';
+
 const RELATIVE_DAY_LABELS = ['Today', 'Tomorrow'];
 
 export function describeVisits(lastVisitAt: string | null, visitCount: number): string {

@@ -1,5 +1,8 @@
 import type { PaymentMethod, PhotoKind, ProductUnit } from '../../types/records';
 
+/** Replaces the name of a record that sync has not delivered. */
+export const NOT_DOWNLOADED_LABEL = 'Not downloaded yet';
+
 export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
   cash: 'Cash',
   card: 'Card',
@@ -33,6 +36,10 @@ const countFormat = new Intl.NumberFormat();
 /** Formats "1 visit" or "2,000 visits". */
 export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
   return `${countFormat.format(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+}
+
+export function capitalizeText(text: string): string {
+  return text.replace(/^./, (letter) => letter.toUpperCase());
 }
 
 /** Joins the non-empty parts of a caption with a middle dot. */

@@ -1,6 +1,6 @@
 import type { Client, Photo, ProductUsage } from '../../types/records';
 import { STATUS_LABELS } from '../domain/appointmentStatus';
-import { formatItemName, formatItemNames } from '../domain/catalog';
+import { formatBatchName, formatItemName, formatItemNames } from '../domain/catalog';
 import { SKIN_TYPE_LABELS } from '../domain/clientLabels';
 import { formatFullDate, parseCalendarDate } from '../domain/dates';
 import { formatCount, formatUnit, joinDetails, PAYMENT_METHOD_LABELS, PHOTO_KIND_LABELS } from '../domain/labels';
@@ -76,7 +76,7 @@ function renderUsage(usage: ProductUsage, { products, formatters }: ClientDocume
   const { productId, quantity, batch } = usage;
   const product = products.itemsById[productId];
   return html`<tr>
-    <td>${joinDetails(formatItemName(product), product?.manufacturer, batch && `Batch ${batch}`)}</td>
+    <td>${joinDetails(formatItemName(product), product?.manufacturer, batch && formatBatchName(batch))}</td>
     <td class="amount">${formatters.formatDecimal(quantity)} ${formatUnit(getUsageUnit(usage, product), quantity)}</td>
   </tr>`;
 }

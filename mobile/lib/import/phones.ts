@@ -1,4 +1,5 @@
 import type { ContactPhone } from '../adapters/contacts';
+import { capitalizeText } from '../domain/labels';
 import { MAX_NAME_LENGTH } from '../domain/limits';
 import { isScientificNotation } from './cellText';
 
@@ -23,6 +24,6 @@ export function selectMainPhone(phones: ContactPhone[]): ContactPhone | undefine
 
 /** "Home: 030 1234567" */
 export function formatPhoneLine({ label, number }: ContactPhone): string {
-  const title = label.replace(/^./, (letter) => letter.toUpperCase()) || 'Phone';
+  const title = capitalizeText(label) || 'Phone';
   return `${title}: ${number}`;
 }

@@ -4,6 +4,7 @@ import type { Database } from '../database/database';
 import { listOccurrenceStarts, type BookingTime } from '../domain/booking';
 import { findConflicts, type Conflict } from '../domain/conflicts';
 import { getAppointmentInterval, type TimeInterval } from '../domain/intervals';
+import { NOT_DOWNLOADED_LABEL } from '../domain/labels';
 import { MAX_APPOINTMENT_DURATION_MIN } from '../domain/limits';
 import type { AppointmentSummary, Schedule } from '../domain/schedule';
 
@@ -17,7 +18,7 @@ const SELECT_APPOINTMENT_SUMMARIES = `
     appointment.price,
     appointment.status,
     appointment.remindedAt,
-    coalesce(client.name, 'Not downloaded yet') AS clientName,
+    coalesce(client.name, '${NOT_DOWNLOADED_LABEL}') AS clientName,
     client.phone AS clientPhone,
     client.allergies != '' OR client.contraindications != '' AS hasHealthWarning
   FROM appointments AS appointment
