@@ -26,6 +26,11 @@ export async function getCurrentTimestamp(database: Database): Promise<string> {
   return new Date(database.getDeviceTime() + serverOffsetMs).toISOString();
 }
 
+/** The device's clock without the server offset, for the instants that sync does not compare. */
+export function getDeviceTimestamp(database: Database): string {
+  return new Date(database.getDeviceTime()).toISOString();
+}
+
 async function findRowsById(
   database: Database,
   recordType: RecordType,

@@ -1,6 +1,9 @@
 import type { Database } from '../database/database';
 import { sortByName } from '../domain/collation';
 
+/** SQL over `clients AS client`. */
+export const HEALTH_WARNING_CONDITION = `(client.allergies != '' OR client.contraindications != '')`;
+
 export interface ClientSummary {
   id: string;
   name: string;
@@ -19,7 +22,7 @@ export async function listClientSummaries(database: Database): Promise<ClientSum
        client.name,
        client.phone,
        client.birthDate,
-       client.allergies != '' OR client.contraindications != '' AS hasHealthWarning,
+       ${HEALTH_WARNING_CONDITION} AS hasHealthWarning,
        max(report.date) AS lastVisitAt,
        count(report.date) AS visitCount
      FROM clients AS client

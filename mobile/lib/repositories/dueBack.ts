@@ -1,6 +1,6 @@
 import { startOfDay } from 'date-fns';
 import type { Database } from '../database/database';
-import { updateRecord } from '../database/writeRecords';
+import { getDeviceTimestamp, updateRecord } from '../database/writeRecords';
 import { collectDueBack, type DueBackByClientId, type RepeatableTreatment } from '../domain/dueBack';
 
 /**
@@ -40,6 +40,6 @@ export async function getDueBack(database: Database, today: Date): Promise<DueBa
 
 /** A dismissal lasts until the client's next visit. It uses the device's clock, as the dates of visits do. */
 export function setDueBackDismissed(database: Database, clientId: string, isDismissed: boolean): Promise<void> {
-  const dueBackDismissedAt = isDismissed ? new Date(database.getDeviceTime()).toISOString() : null;
+  const dueBackDismissedAt = isDismissed ? getDeviceTimestamp(database) : null;
   return updateRecord(database, 'client', clientId, { dueBackDismissedAt });
 }

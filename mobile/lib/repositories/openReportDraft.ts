@@ -1,5 +1,6 @@
 import type { Database } from '../database/database';
 import { findRecord } from '../database/recordRows';
+import { getDeviceTimestamp } from '../database/writeRecords';
 import { findItems } from '../domain/catalog';
 import { applyProcedureChange, type DraftUsage, type ReportDraft, type ReportValues } from '../domain/reportDraft';
 import { getProcedureCatalog, getProductCatalog } from './catalog';
@@ -18,7 +19,7 @@ const UNCHANGED_STATE = { amountText: null, isAwaitingPicker: false };
 
 async function buildNewDraft(database: Database, clientId: string, reportId: string): Promise<ReportDraft> {
   const appointment = await findRecord(database, 'appointment', reportId);
-  const date = appointment?.start ?? new Date(database.getDeviceTime()).toISOString();
+  const date = appointment?.start ?? getDeviceTimestamp(database);
   const procedureIds = appointment?.procedureIds ?? [];
   const procedureCatalog = await getProcedureCatalog(database);
   const previousVisit = await findPreviousVisit(database, { clientId, beforeDate: date });

@@ -1,6 +1,6 @@
 import type { Photo } from '../../types/records';
 import type { Database } from '../database/database';
-import { updateRecord } from '../database/writeRecords';
+import { getDeviceTimestamp, updateRecord } from '../database/writeRecords';
 
 /** Photos without an EXIF date share their visit's time, so the kind breaks the tie. */
 const CHRONOLOGICAL_ORDER = `takenAt, kind != 'before', kind = 'after', rowid`;
@@ -28,6 +28,6 @@ export function listReportPhotos(database: Database, reportId: string): Promise<
 }
 
 export async function setPhotoConsent(database: Database, clientId: string, hasConsent: boolean): Promise<void> {
-  const photoConsentAt = hasConsent ? new Date(database.getDeviceTime()).toISOString() : null;
+  const photoConsentAt = hasConsent ? getDeviceTimestamp(database) : null;
   await updateRecord(database, 'client', clientId, { photoConsentAt });
 }

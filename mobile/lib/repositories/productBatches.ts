@@ -26,21 +26,21 @@ export interface BatchClient {
 }
 
 /** A recall must find "GL-2291" also where it was typed as "gl 2291". */
-const BATCH_ID_SQL = `upper(replace(replace(coalesce(usage.batch, ''), ' ', ''), '-', ''))`;
+const BATCH_ID_EXPRESSION = `upper(replace(replace(coalesce(usage.batch, ''), ' ', ''), '-', ''))`;
 
 /** The most recently used batch comes first. */
 export function listProductBatches(database: Database, productId: string): Promise<ProductBatch[]> {
   // SQLite takes the ungrouped usage.batch from the row that has max(report.date).
   return database.getAll(
     `SELECT
-       ${BATCH_ID_SQL} AS id,
+       ${BATCH_ID_EXPRESSION} AS id,
        usage.batch,
        count(DISTINCT report.clientId) AS clientCount,
        max(report.date) AS lastUsedAt
      FROM productUsages AS usage
      JOIN visitReports AS report ON report.id = usage.reportId AND report.deletedAt IS NULL
      WHERE usage.productId = ? AND usage.deletedAt IS NULL
-     GROUP BY ${BATCH_ID_SQL}
+     GROUP BY ${BATCH_ID_EXPRESSION}
      ORDER BY lastUsedAt DESC`,
     [productId],
   );
@@ -60,7 +60,7 @@ export async function listBatchClients(database: Database, productId: string, ba
      JOIN products AS product ON product.id = usage.productId
      JOIN visitReports AS report ON report.id = usage.reportId AND report.deletedAt IS NULL
      LEFT JOIN clients AS client ON client.id = report.clientId
-     WHERE usage.productId = ? AND ${BATCH_ID_SQL} = ? AND usage.deletedAt IS NULL
+     WHERE usage.productId = ? AND ${BATCH_ID_EXPRESSION} = ? AND usage.deletedAt IS NULL
      ORDER BY report.date DESC`,
     [productId, batchId],
   );

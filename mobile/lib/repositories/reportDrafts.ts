@@ -1,4 +1,5 @@
 import type { Database } from '../database/database';
+import { getDeviceTimestamp } from '../database/writeRecords';
 import { hasDraftChanges, type DraftPhoto, type ReportDraft } from '../domain/reportDraft';
 
 interface DraftRow {
@@ -33,7 +34,7 @@ export function deleteDraft(database: Database, reportId: string): Promise<void>
 /** A draft without changes is not stored. */
 export function storeDraft(database: Database, draft: ReportDraft): Promise<void> {
   if (!hasDraftChanges(draft) && !draft.isAwaitingPicker) return deleteDraft(database, draft.reportId);
-  const updatedAt = new Date(database.getDeviceTime()).toISOString();
+  const updatedAt = getDeviceTimestamp(database);
   return database.writeTable(
     'reportDrafts',
     `INSERT OR REPLACE INTO reportDrafts (reportId, clientId, appointmentId, content, updatedAt)

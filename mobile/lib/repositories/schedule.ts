@@ -7,6 +7,7 @@ import { getAppointmentInterval, type TimeInterval } from '../domain/intervals';
 import { NOT_DOWNLOADED_LABEL } from '../domain/labels';
 import { MAX_APPOINTMENT_DURATION_MIN } from '../domain/limits';
 import type { AppointmentSummary, Schedule } from '../domain/schedule';
+import { HEALTH_WARNING_CONDITION } from './clientSummaries';
 
 const SELECT_APPOINTMENT_SUMMARIES = `
   SELECT
@@ -20,7 +21,7 @@ const SELECT_APPOINTMENT_SUMMARIES = `
     appointment.remindedAt,
     coalesce(client.name, '${NOT_DOWNLOADED_LABEL}') AS clientName,
     client.phone AS clientPhone,
-    client.allergies != '' OR client.contraindications != '' AS hasHealthWarning
+    ${HEALTH_WARNING_CONDITION} AS hasHealthWarning
   FROM appointments AS appointment
   LEFT JOIN clients AS client ON client.id = appointment.clientId`;
 
@@ -79,7 +80,7 @@ export async function checkBooking(
   return occurrences;
 }
 
-const IS_REPORT_OVERDUE = `
+const REPORT_OVERDUE_CONDITION = `
   appointment.status = 'scheduled'
   AND appointment.deletedAt IS NULL
   AND appointment.start < ?1
@@ -89,7 +90,7 @@ const IS_REPORT_OVERDUE = `
 export function listOverdueAppointments(database: Database, currentTime: Date): Promise<AppointmentSummary[]> {
   return database.getAll(
     `${SELECT_APPOINTMENT_SUMMARIES}
-     WHERE ${IS_REPORT_OVERDUE}
+     WHERE ${REPORT_OVERDUE_CONDITION}
      ORDER BY appointment.start DESC`,
     [currentTime.toISOString()],
   );
@@ -99,7 +100,7 @@ export async function countOverdueAppointments(database: Database, currentTime: 
   const row = await database.getFirst<{ overdueCount: number }>(
     `SELECT count(*) AS overdueCount
      FROM appointments AS appointment
-     WHERE ${IS_REPORT_OVERDUE}`,
+     WHERE ${REPORT_OVERDUE_CONDITION}`,
     [currentTime.toISOString()],
   );
   return row?.overdueCount ?? 0;
