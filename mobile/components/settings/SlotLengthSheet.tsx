@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { useEditorForm } from '../../hooks/useEditorForm';
 import { useSheet } from '../../hooks/useSheet';
-import { SLOT_MINUTES_RANGE } from '../../lib/domain/limits';
-import { createMinutesSchema } from '../../lib/forms/fieldSchemas';
+import { slotLengthFormSchema } from '../../lib/forms/settingsForms';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -14,8 +12,6 @@ import { Text } from '../ui/Text';
 
 const COMMON_SLOT_LENGTHS = ['10', '15', '30', '60'];
 
-const slotLengthSchema = z.object({ slotMinutes: createMinutesSchema(SLOT_MINUTES_RANGE) });
-
 interface SlotLengthSheetProps {
   slotMinutes: number;
   onSave(values: { slotMinutes: number }): Promise<void>;
@@ -25,7 +21,7 @@ interface SlotLengthSheetProps {
 export function SlotLengthSheet({ slotMinutes, onSave, onClose }: SlotLengthSheetProps): ReactNode {
   const sheet = useSheet(onClose);
   const { form, hasUnsavedChanges, isSaving, submitForm } = useEditorForm({
-    schema: slotLengthSchema,
+    schema: slotLengthFormSchema,
     defaultValues: { slotMinutes: String(slotMinutes) },
     saveValues: onSave,
     onSaved: sheet.closeSheet,

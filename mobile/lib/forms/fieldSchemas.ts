@@ -6,6 +6,8 @@ import { AMOUNT_UPPER_BOUND, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../domain/
 import { getDecimalSeparator } from '../domain/locale';
 import { hasValidPrecision, parseDecimal } from '../domain/money';
 
+export const TIME_RANGE_ERROR = 'Choose a time after the start';
+
 /** Pasted text can contain NUL characters, which neither database stores. */
 function createStringSchema(maxLength: number): z.ZodString {
   return z

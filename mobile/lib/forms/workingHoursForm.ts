@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import type { PracticeSettings } from '../../types/records';
 import type { WeekdayHours } from '../domain/workingHours';
-
-const RANGE_ERROR = 'Choose a time after the start';
+import { TIME_RANGE_ERROR } from './fieldSchemas';
 
 /** Two "HH:mm" values. */
 const timeRangeSchema = z.object({ start: z.string(), end: z.string() });
@@ -15,14 +14,14 @@ function isValidRange({ start, end }: TimeRange): boolean {
 
 export const workingHoursFormSchema = z
   .object({
-    usualHours: timeRangeSchema.refine(isValidRange, RANGE_ERROR),
+    usualHours: timeRangeSchema.refine(isValidRange, TIME_RANGE_ERROR),
     hasBreak: z.boolean(),
     breakHours: timeRangeSchema,
     weekdayHours: z.custom<WeekdayHours[]>(),
   })
   .refine(({ hasBreak, breakHours }) => !hasBreak || isValidRange(breakHours), {
     path: ['breakHours'],
-    error: RANGE_ERROR,
+    error: TIME_RANGE_ERROR,
   })
   .transform(({ usualHours, hasBreak, breakHours, weekdayHours }) => ({
     workStart: usualHours.start,
@@ -44,7 +43,7 @@ export function buildWorkingHoursInput(settings: PracticeSettings): z.input<type
 
 export const weekdayFormSchema = z
   .object({ mode: z.enum(['usual', 'custom', 'dayOff']), hours: timeRangeSchema })
-  .refine(({ mode, hours }) => mode !== 'custom' || isValidRange(hours), { path: ['hours'], error: RANGE_ERROR });
+  .refine(({ mode, hours }) => mode !== 'custom' || isValidRange(hours), { path: ['hours'], error: TIME_RANGE_ERROR });
 
 export type WeekdayFormValues = z.infer<typeof weekdayFormSchema>;
 

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { SignInFailureBanner } from '../../../components/auth/SignInFailureBanner';
 import { Banner } from '../../../components/ui/Banner';
@@ -10,10 +9,7 @@ import { FormTextField } from '../../../components/ui/FormTextField';
 import { Text } from '../../../components/ui/Text';
 import { useAuthService } from '../../../contexts/AuthContext';
 import { useSignInRequest } from '../../../hooks/useSignInRequest';
-
-const emailFormSchema = z.object({
-  email: z.string().trim().toLowerCase().check(z.email('Enter an email address, such as you@example.com')),
-});
+import { emailFormSchema } from '../../../lib/forms/emailForm';
 
 const SESSION_EXPIRED_MESSAGE = { title: 'Please sign in again.', text: 'Your work is still on this phone.' };
 

@@ -1,6 +1,5 @@
 import { getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 import { AuthLayout } from '../../../components/auth/AuthLayout';
 import { CurrencyField } from '../../../components/settings/CurrencyField';
 import { Button } from '../../../components/ui/Button';
@@ -10,19 +9,13 @@ import { TimeField } from '../../../components/ui/TimeField';
 import { useDatabaseAction } from '../../../hooks/useDatabaseAction';
 import { useEditorForm } from '../../../hooks/useEditorForm';
 import { suggestCurrency } from '../../../lib/domain/currencies';
+import { firstRunFormSchema } from '../../../lib/forms/settingsForms';
 import { createSettings, DEFAULT_SETTINGS } from '../../../lib/repositories/settings';
-
-const firstRunSchema = z
-  .object({ currency: z.string(), workStart: z.string(), workEnd: z.string() })
-  .refine(({ workStart, workEnd }) => workStart < workEnd, {
-    path: ['workEnd'],
-    error: 'Choose a time after the start',
-  });
 
 export function FirstRunScreen(): ReactNode {
   const { workStart, workEnd } = DEFAULT_SETTINGS;
   const { form, isSaving, submitForm } = useEditorForm({
-    schema: firstRunSchema,
+    schema: firstRunFormSchema,
     defaultValues: { currency: suggestCurrency(getLocales()[0]), workStart, workEnd },
     saveValues: useDatabaseAction(createSettings),
   });
