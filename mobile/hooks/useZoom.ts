@@ -39,7 +39,7 @@ export function useZoom(frameSize: Size, contentSize: Size): Zoom {
   }
 
   /** Keeps the content under the point (`x`, `y`) of the gesture's view stationary. */
-  function zoomAround(nextScale: number, x: number, y: number, isAnimated: boolean): void {
+  function zoomAroundPoint(nextScale: number, x: number, y: number, isAnimated: boolean): void {
     'worklet';
     const ratio = nextScale / scale.get();
     const focalX = (x % frameSize.width) - frameSize.width / 2;
@@ -49,15 +49,15 @@ export function useZoom(frameSize: Size, contentSize: Size): Zoom {
     setTransform(nextScale, nextOffsetX, nextOffsetY, isAnimated);
   }
 
-  function toggleZoomAround(x: number, y: number): void {
+  function toggleZoomAroundPoint(x: number, y: number): void {
     'worklet';
-    zoomAround(isZoomed ? 1 : TOGGLED_SCALE, x, y, true);
+    zoomAroundPoint(isZoomed ? 1 : TOGGLED_SCALE, x, y, true);
     scheduleOnRN(setIsZoomed, !isZoomed);
   }
 
   const pinch = Gesture.Pinch()
     .onChange(({ scaleChange, focalX, focalY }) => {
-      zoomAround(clamp(scale.get() * scaleChange, 1, MAX_SCALE), focalX, focalY, false);
+      zoomAroundPoint(clamp(scale.get() * scaleChange, 1, MAX_SCALE), focalX, focalY, false);
     })
     .onEnd(() => {
       const staysZoomed = scale.get() >= MIN_ZOOMED_SCALE;
@@ -73,7 +73,7 @@ export function useZoom(frameSize: Size, contentSize: Size): Zoom {
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
-    .onStart(({ x, y }) => toggleZoomAround(x, y));
+    .onStart(({ x, y }) => toggleZoomAroundPoint(x, y));
 
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: offsetX.get() }, { translateY: offsetY.get() }, { scale: scale.get() }],
@@ -83,6 +83,6 @@ export function useZoom(frameSize: Size, contentSize: Size): Zoom {
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
     animatedStyle,
     isZoomed,
-    toggleZoom: () => scheduleOnUI(toggleZoomAround, frameSize.width / 2, frameSize.height / 2),
+    toggleZoom: () => scheduleOnUI(toggleZoomAroundPoint, frameSize.width / 2, frameSize.height / 2),
   };
 }

@@ -115,7 +115,7 @@ test('an export can be cancelled during a stalled download', async ({ page, acco
   await expect(getButton(page, 'Share zip')).toBeVisible();
 });
 
-test('a client’s history embeds her photo', async ({ page, account, openApp }) => {
+test('a client’s history embeds the visit photo', async ({ page, account, openApp }) => {
   await pushVisitWithPhoto(account);
   await openApp();
   await openTab(page, 'Clients');

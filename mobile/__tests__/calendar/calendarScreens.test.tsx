@@ -113,7 +113,7 @@ describe('calendar', () => {
 });
 
 describe('reminders', () => {
-  test('WhatsApp opens with her template filled in, and the client is marked', async () => {
+  test('WhatsApp opens with the custom template filled in, and the client is marked', async () => {
     await createSettings(database, buildSettings({ reminderTemplate: '{first name} {time}' }));
     await Promise.all([17, 18, 19].map(insertAppointmentOn));
     const { adapters } = await renderScreen(database, 'Reminders');

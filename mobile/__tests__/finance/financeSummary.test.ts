@@ -83,7 +83,7 @@ test('a smaller loss is a positive change', async () => {
   expect((await getProfitChange(database, MARCH, '2027-03-17')).percentage).toBe(50);
 });
 
-test('her own categories are suggested first, without repeating a default', async () => {
+test('the user’s categories are suggested first, without repeating a default', async () => {
   for (const category of ['Laundry', 'Laundry', 'rent']) await insertTransaction({ type: 'expense', category });
 
   expect(await listCategorySuggestions(database, 'expense')).toEqual([

@@ -31,7 +31,7 @@ test.each([
   expect(parseDecimal(text, localeSeparator)).toBe(expectedValue);
 });
 
-test('leftover cents go to the first shares', () => {
+test('the remainder goes to the first shares', () => {
   expect(splitCents(10_000, 3)).toEqual([3334, 3333, 3333]);
 });
 

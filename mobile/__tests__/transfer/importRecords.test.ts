@@ -27,7 +27,7 @@ describe('duplicates', () => {
     expect(await listActiveRows(database, 'clients')).toHaveLength(2);
   });
 
-  test('a client exists whatever her name’s order and her phone’s format', async () => {
+  test('an existing client matches regardless of word order and phone format', async () => {
     await insertRecord(database, 'client', { name: 'Zoë Hart', phone: '+49 172 5550101' });
 
     const plan = await planFile('client', 'Name,Phone\nHART Zoe,0172/555-0101', {}, database);

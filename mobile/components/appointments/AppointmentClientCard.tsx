@@ -11,7 +11,7 @@ interface AppointmentClientCardProps extends Pick<RowProps, 'subtitle' | 'traili
   client: Client | null;
 }
 
-/** The client's row, followed by her allergy banner. */
+/** The client's row, followed by the allergy banner. */
 export function AppointmentClientCard({ client, ...rowProps }: AppointmentClientCardProps): ReactNode {
   return (
     <>

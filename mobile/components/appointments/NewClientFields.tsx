@@ -7,7 +7,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 
 interface NewClientFieldsProps {
   form: AppointmentForm;
-  /** Called when the user picks the existing client that her input duplicates. */
+  /** Called when the user picks the existing client that the input duplicates. */
   onSelectClient(clientId: string): void;
   onCancel(): void;
 }

@@ -35,7 +35,7 @@ export function ContactSelectionList({
   const listRef = useScrollReset<DeviceContact>(query);
   const areAllSelected = matchingContacts.every(({ id }) => selectedIds.has(id));
 
-  function setSelected(changedContacts: DeviceContact[], isSelected: boolean): void {
+  function setContactsSelected(changedContacts: DeviceContact[], isSelected: boolean): void {
     const nextIds = new Set(selectedIds);
     for (const { id } of changedContacts) {
       if (isSelected) nextIds.add(id);
@@ -50,7 +50,7 @@ export function ContactSelectionList({
         title={formatCount(matchingContacts.length, 'contact')}
         action={{
           label: areAllSelected ? 'Deselect all' : 'Select all',
-          onPress: () => setSelected(matchingContacts, !areAllSelected),
+          onPress: () => setContactsSelected(matchingContacts, !areAllSelected),
         }}
       />
     </View>
@@ -73,7 +73,7 @@ export function ContactSelectionList({
             title={contact.name}
             subtitle={selectMainPhone(contact.phones)?.number ?? contact.emails[0]}
             isSelected={selectedIds.has(contact.id)}
-            onPress={() => setSelected([contact], !selectedIds.has(contact.id))}
+            onPress={() => setContactsSelected([contact], !selectedIds.has(contact.id))}
           />
         )}
       />

@@ -10,7 +10,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextField } from '../ui/TextField';
 
 const LABEL = 'Repeat every';
-const UNIT_LABELS: Record<IntervalUnit, string> = { day: 'Days', week: 'Weeks', month: 'Months' };
+const INTERVAL_UNIT_LABELS: Record<IntervalUnit, string> = { day: 'Days', week: 'Weeks', month: 'Months' };
 
 interface RepeatIntervalFieldProps {
   control: Control<ProcedureFormInput, unknown, ProcedureFormOutput>;
@@ -40,7 +40,7 @@ export function RepeatIntervalField({ control }: RepeatIntervalFieldProps): Reac
         </View>
         <FormControl control={control} name="repeatUnit">
           {(unitField) => (
-            <SegmentedControl label="Repeat unit" options={UNIT_LABELS} style={styles.unit} {...unitField} />
+            <SegmentedControl label="Repeat unit" options={INTERVAL_UNIT_LABELS} style={styles.unit} {...unitField} />
           )}
         </FormControl>
       </View>

@@ -16,11 +16,11 @@ export function sumAmounts(amounts: number[]): number {
   return convertFromCents(amounts.reduce((totalCents, amount) => totalCents + convertToCents(amount), 0));
 }
 
-/** Splits evenly; the leftover cents go to the first shares. */
+/** Splits evenly; the remainder goes to the first shares. */
 export function splitCents(totalCents: number, shareCount: number): number[] {
   const baseCents = Math.floor(totalCents / shareCount);
-  const leftoverCents = totalCents - baseCents * shareCount;
-  return Array.from({ length: shareCount }, (_, index) => baseCents + (index < leftoverCents ? 1 : 0));
+  const remainderCents = totalCents - baseCents * shareCount;
+  return Array.from({ length: shareCount }, (_, index) => baseCents + (index < remainderCents ? 1 : 0));
 }
 
 /** The integer part is ungrouped, or grouped in thousands (or lakhs) by the other separator. */

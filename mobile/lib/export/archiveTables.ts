@@ -42,7 +42,7 @@ export function listCsvBuilders(
   const products = buildCatalog(records.product);
   const reportsById = new Map(records.visitReport.map((report) => [report.id, report]));
   const getClientName = createClientNameLookup(records);
-  const getVisitorName = (reportId: string | null): string =>
+  const getReportClientName = (reportId: string | null): string =>
     getClientName(reportsById.get(reportId ?? '')?.clientId ?? '');
 
   function createBuilder<Item extends { id: string }>(items: Item[], columns: Columns<Item>): CsvBuilder {
@@ -109,7 +109,7 @@ export function listCsvBuilders(
     }),
     'products-used.csv': createBuilder(records.productUsage, {
       Date: (usage) => formatInstant(reportsById.get(usage.reportId)?.date),
-      Client: (usage) => getVisitorName(usage.reportId),
+      Client: (usage) => getReportClientName(usage.reportId),
       Product: (usage) => formatItemName(products.itemsById[usage.productId]),
       Quantity: (usage) => usage.quantity,
       Unit: (usage) => usage.unit ?? products.itemsById[usage.productId]?.unit ?? null,
@@ -123,7 +123,7 @@ export function listCsvBuilders(
       Amount: (transaction) => transaction.amount,
       Category: (transaction) => transaction.category,
       Method: (transaction) => PAYMENT_METHOD_LABELS[transaction.method],
-      Client: (transaction) => getVisitorName(transaction.reportId),
+      Client: (transaction) => getReportClientName(transaction.reportId),
       Note: (transaction) => transaction.note,
       'Visit ID': (transaction) => transaction.reportId,
     }),

@@ -29,7 +29,7 @@ const SKIN_TYPE_PATTERNS: [SkinType, RegExp][] = [
   ['sensitive', /^(sensitive|empfindlich|sensible|чувствительная)( skin)?$/i],
 ];
 
-function keepInNotes(fieldLabel: string, text: string, remarks: Remarks): void {
+function appendValueToNotes(fieldLabel: string, text: string, remarks: Remarks): void {
   if (isMissingValue(text)) return;
   remarks.noteLines.push(`${fieldLabel}: ${text}`);
   remarks.warnings.push(`${fieldLabel} “${buildExcerpt(text)}” isn’t recognised, so it goes to the notes`);
@@ -38,7 +38,7 @@ function keepInNotes(fieldLabel: string, text: string, remarks: Remarks): void {
 function readPhone(phones: ContactPhone[], remarks: Remarks): string | null {
   const mainPhone = selectMainPhone(phones);
   for (const phone of phones) {
-    if (!isValidPhone(phone)) keepInNotes('Phone', phone.number, remarks);
+    if (!isValidPhone(phone)) appendValueToNotes('Phone', phone.number, remarks);
     else if (phone.number !== mainPhone?.number) remarks.noteLines.push(formatPhoneLine(phone));
   }
   return parseLabel(mainPhone?.number ?? '', 'Phone');
@@ -49,20 +49,20 @@ function readBirthDate(text: string, dateOrder: DateOrder | null, today: Date, r
   const birthday = parseBirthday(text, dateOrder, today);
   if (birthday && 'birthDate' in birthday) return birthday.birthDate;
   if (birthday) remarks.noteLines.push(`Birthday: ${birthday.dayAndMonth}`);
-  else keepInNotes('Birth date', text, remarks);
+  else appendValueToNotes('Birth date', text, remarks);
   return null;
 }
 
 function readSkinType(text: string, remarks: Remarks): SkinType | null {
   const skinType = SKIN_TYPE_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
-  if (skinType === null) keepInNotes('Skin type', text, remarks);
+  if (skinType === null) appendValueToNotes('Skin type', text, remarks);
   return skinType;
 }
 
 /** Consent is never inferred: only the exact instant that the export writes counts. */
 function readPhotoConsent(text: string, remarks: Remarks): { photoConsentAt?: string } {
   if (/^2\d{3}-/.test(text) && new Date(text).toJSON() === text) return { photoConsentAt: text };
-  keepInNotes('Photo consent', text, remarks);
+  appendValueToNotes('Photo consent', text, remarks);
   return {};
 }
 

@@ -7,7 +7,7 @@ const MAX_EXCERPT_LENGTH = 60;
 const INVISIBLE_PATTERN = /[\0-\x08\x0b-\x1f\u200b\ufeff]/g;
 const SURROGATE_PATTERN = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 /** "0/0/00" is Outlook's empty date. */
-const PLACEHOLDER_PATTERN = /^([-–—?]*|#?n\/?a|nan|null|none|unknown|0\/0\/00|0000-00-00)$/i;
+const MISSING_VALUE_PATTERN = /^([-–—?]*|#?n\/?a|nan|null|none|unknown|0\/0\/00|0000-00-00)$/i;
 
 export function normalizeLineBreaks(text: string): string {
   return text.replace(/\r{1,2}\n|\r/g, '\n');
@@ -24,7 +24,7 @@ export function cleanText(text: string): string {
 
 /** True for empty text and for the usual spellings of a missing value. */
 export function isMissingValue(text: string): boolean {
-  return PLACEHOLDER_PATTERN.test(text);
+  return MISSING_VALUE_PATTERN.test(text);
 }
 
 /** How a spreadsheet shortens a very large or very small number: "4.91721E+11". */

@@ -38,7 +38,7 @@ function buildKeys({ recordType, fields }: ImportRecord): RecordKeys {
 }
 
 /** True if skipping `row` loses nothing. The rows' keys already match, so their names and phones are equivalent. */
-function isRepetition(row: ParsedRow, earlierRow: ParsedRow): boolean {
+function isRedundantRow(row: ParsedRow, earlierRow: ParsedRow): boolean {
   if (row.sourceId !== earlierRow.sourceId) return false;
   const earlierFields: Record<string, unknown> = earlierRow.record.fields;
   return Object.entries(row.record.fields)
@@ -70,7 +70,7 @@ export async function buildImportPlan(
     const earlierRow = newRowsByKey.get(identityKey);
     if (storedKeys.has(identityKey)) {
       plan.existingRows.push(row);
-    } else if (earlierRow && isRepetition(row, earlierRow)) {
+    } else if (earlierRow && isRedundantRow(row, earlierRow)) {
       plan.skippedRows.push({ rowNumber: row.rowNumber, excerpt: row.record.fields.name, reason: 'Listed twice' });
     } else {
       const warnings = [...row.warnings];

@@ -13,7 +13,7 @@ async function findOrCreateClientId(database: Database, client: Booking['client'
   return createRecord(database, 'client', { ...client, ...emptyProfile });
 }
 
-/** Creates one appointment per occurrence, and the client if she is new. */
+/** Creates one appointment per occurrence, and the client unless `client` has an id. */
 export function createBooking(database: Database, { client, start, recurrence, ...fields }: Booking): Promise<void> {
   return database.runTransaction(async (database) => {
     const clientId = await findOrCreateClientId(database, client);

@@ -43,7 +43,7 @@ export function listRecentClients(database: Database, currentTime: Date): Promis
   );
 }
 
-/** The procedures of the client's last visit, or of her last booking when she has no visit. */
+/** The procedures of the client's last visit, or of the last booking when there is no visit. */
 async function listLastProcedureIds(database: Database, clientId: string): Promise<string[]> {
   const lastVisit = await database.getFirst<{ procedureIds: string[] }>(
     `SELECT procedureIds, date, true AS isVisit

@@ -28,7 +28,11 @@ async function saveChildRecords<Type extends 'photo' | 'productUsage'>(
 }
 
 /** Sync restores the deleted parents of a report too; doing it on save keeps the report reachable offline. */
-async function restoreIfDeleted(database: Database, recordType: 'client' | 'appointment', id: string): Promise<void> {
+async function restoreDeletedRecord(
+  database: Database,
+  recordType: 'client' | 'appointment',
+  id: string,
+): Promise<void> {
   const record = await findRecord(database, recordType, id);
   if (record?.deletedAt) await editRecords(database, recordType, [{ id, changes: { deletedAt: null } }]);
 }
@@ -79,8 +83,8 @@ export function saveVisitReport(
     await saveChildRecords(database, 'productUsage', usageRecords, visit?.usages);
     await saveChildRecords(database, 'photo', photoRecords, visit?.photos);
     await attachPhotoFiles(database, photos);
-    await restoreIfDeleted(database, 'client', clientId);
-    if (appointmentId) await restoreIfDeleted(database, 'appointment', appointmentId);
+    await restoreDeletedRecord(database, 'client', clientId);
+    if (appointmentId) await restoreDeletedRecord(database, 'appointment', appointmentId);
     await reconcileVisitRecords(database, [reportId]);
     await deleteDraft(database, reportId);
   });

@@ -38,7 +38,7 @@ export function listTransactions(
   );
 }
 
-/** The categories of her manual transactions, most used first, followed by common ones. */
+/** The categories of the manual transactions, most used first, followed by common ones. */
 export async function listCategorySuggestions(database: Database, type: TransactionType): Promise<string[]> {
   const rows = await database.getAll<{ category: string }>(
     `SELECT category

@@ -12,7 +12,7 @@ async function fetchPage(database: Database, api: AccountApi, cursor: string | n
   return { ...response, serverOffsetMs: computeServerOffset(database, response.serverTime) };
 }
 
-/** Pending and rejected rows are skipped: their push returns the winner. */
+/** Pending and rejected rows are skipped: their push returns the merged record. */
 function storePage(database: Database, { records, cursor, hasMore, serverOffsetMs }: Page): Promise<void> {
   return database.runTransaction(async (database) => {
     await storeServerRecords(database, records, (localVersion) => localVersion.syncState === 'synced');

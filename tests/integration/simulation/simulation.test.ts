@@ -47,7 +47,7 @@ async function syncUntilIdle({ server, devices }) {
   throw new Error(`The devices still write after ${MAX_ROUND_COUNT} rounds`);
 }
 
-/** All devices start with one client and her appointment, so that their edits collide. */
+/** All devices start with one client and one appointment, so that their edits collide. */
 async function startSimulation(clockOffsetsMs) {
   const server = await startSimulatedServer();
   const devices = await Promise.all(DEVICE_INDEXES.map((index) => createSimulatedDevice(server, index, recordEvent)));

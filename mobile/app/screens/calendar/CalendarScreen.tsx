@@ -50,13 +50,14 @@ export function CalendarScreen(): ReactNode {
   const isAbbreviated = width / metrics.fontScale < MIN_FULL_HEADING_WIDTH;
   const heading = formatCalendarHeading({ selectedDay, today, weekStart, isAbbreviated });
 
-  const convertToChoice = (day: Date): Date | null => (isSameDay(day, today) ? null : startOfDay(day));
-  const shiftDays = (dayCount: number): void => setChosenDay((day) => convertToChoice(addDays(day ?? today, dayCount)));
+  const convertToChosenDay = (day: Date): Date | null => (isSameDay(day, today) ? null : startOfDay(day));
+  const shiftDays = (dayCount: number): void =>
+    setChosenDay((day) => convertToChosenDay(addDays(day ?? today, dayCount)));
   const dayPager = usePager(shiftDays);
   const weekPager = usePager((weekOffset) => shiftDays(weekOffset * DAYS_PER_WEEK));
 
   function goToDay(day: Date, request: ScrollRequest = {}): void {
-    setChosenDay(convertToChoice(day));
+    setChosenDay(convertToChosenDay(day));
     setScrollRequest(request);
   }
 
