@@ -10,7 +10,7 @@ import { FormAmountField } from '../ui/FormAmountField';
 import { FormControl } from '../ui/FormControl';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { CategorySuggestions } from './CategorySuggestions';
+import { TransactionCategorySuggestions } from './TransactionCategorySuggestions';
 
 interface TransactionFieldsProps {
   control: Control<TransactionInput, unknown, RecordFields<'transaction'>>;
@@ -27,7 +27,7 @@ export function TransactionFields({ control, isNew }: TransactionFieldsProps): R
       <FormAmountField control={control} name="amount" label="Amount" autoFocus={isNew} />
       <FormTextField control={control} name="category" label="Category" placeholder="Choose one, or type your own" />
       <FormControl control={control} name="category">
-        {({ value, onChange }) => <CategorySuggestions type={type} category={value} onSelect={onChange} />}
+        {({ value, onChange }) => <TransactionCategorySuggestions type={type} category={value} onSelect={onChange} />}
       </FormControl>
       <FormControl control={control} name="date">
         {(field) => <DateField label="Date" {...field} />}

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { InitialRecordLoader } from '../../../components/editor/InitialRecordLoader';
 import { RecordEditorLayout } from '../../../components/editor/RecordEditorLayout';
-import { CategorySuggestions } from '../../../components/library/CategorySuggestions';
 import { ProductBasicFields } from '../../../components/library/ProductBasicFields';
+import { ProductCategorySuggestions } from '../../../components/library/ProductCategorySuggestions';
 import { RecentBatches } from '../../../components/library/RecentBatches';
 import { FieldRow } from '../../../components/ui/FieldRow';
 import { FormControl } from '../../../components/ui/FormControl';
@@ -46,7 +46,7 @@ function ProductEditor({ product }: { product: Product | null }): ReactNode {
         <FormTextField control={control} name="category" label="Category" placeholder="Optional" />
       </FieldRow>
       <FormControl control={control} name="category">
-        {(field) => <CategorySuggestions {...field} />}
+        {(field) => <ProductCategorySuggestions {...field} />}
       </FormControl>
       <FormTextField
         control={control}

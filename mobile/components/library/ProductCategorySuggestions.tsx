@@ -5,13 +5,13 @@ import { suggestCategories } from '../../lib/domain/catalog';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 
-interface CategorySuggestionsProps {
+interface ProductCategorySuggestionsProps {
   /** The text of the category input. */
   value: string;
   onChange(category: string): void;
 }
 
-export function CategorySuggestions({ value, onChange }: CategorySuggestionsProps): ReactNode {
+export function ProductCategorySuggestions({ value, onChange }: ProductCategorySuggestionsProps): ReactNode {
   const { data: catalog } = useProductCatalog();
   const categories = suggestCategories(catalog?.items ?? [], value);
   if (categories.length === 0) return null;

@@ -9,7 +9,7 @@ import { ChipGroup } from '../ui/ChipGroup';
 const MAX_SUGGESTION_COUNT = 8;
 const NO_CATEGORIES: string[] = [];
 
-interface CategorySuggestionsProps {
+interface TransactionCategorySuggestionsProps {
   type: TransactionType;
   /** The input's text; it filters the suggestions until it equals one. */
   category: string;
@@ -20,7 +20,11 @@ function getCategorySearchFields(category: string): SearchFields {
   return { text: category };
 }
 
-export function CategorySuggestions({ type, category, onSelect }: CategorySuggestionsProps): ReactNode {
+export function TransactionCategorySuggestions({
+  type,
+  category,
+  onSelect,
+}: TransactionCategorySuggestionsProps): ReactNode {
   const { data: categories = NO_CATEGORIES } = useCategorySuggestions(type);
   const suggestions = useSearch(categories, getCategorySearchFields, categories.includes(category) ? '' : category);
   if (suggestions.length === 0) return null;
