@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
 import { formatFullDate } from '../../lib/domain/dates';
-import { formatUnit, joinDetails, NOT_DOWNLOADED_LABEL } from '../../lib/domain/labels';
+import { joinDetails, NOT_DOWNLOADED_LABEL } from '../../lib/domain/labels';
 import type { BatchClient } from '../../lib/repositories/productBatches';
 import type { MessageDraft } from '../clients/clientListActions';
 import { ContactButtons } from '../clients/ContactButtons';
@@ -15,10 +15,10 @@ interface BatchClientRowProps {
 }
 
 export function BatchClientRow({ client, onOpenClient, onComposeMessage }: BatchClientRowProps): ReactNode {
-  const { formatDecimal } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const name = client.name ?? NOT_DOWNLOADED_LABEL;
   const usageLines = client.usages.map(({ date, quantity, unit }) =>
-    joinDetails(formatFullDate(new Date(date)), `${formatDecimal(quantity)} ${formatUnit(unit, quantity)}`),
+    joinDetails(formatFullDate(new Date(date)), formatQuantity(quantity, unit)),
   );
   return (
     <RowWithActions actions={<ContactButtons name={name} phone={client.phone} onComposeMessage={onComposeMessage} />}>

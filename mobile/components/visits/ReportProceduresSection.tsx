@@ -3,8 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useSession } from '../../contexts/SessionContext';
 import { useFormatters } from '../../contexts/SettingsContext';
 import type { ReportForm } from '../../hooks/useReportForm';
+import { sumProcedures } from '../../lib/domain/booking';
 import { formatItemName, type Catalog } from '../../lib/domain/catalog';
-import { sumAmounts } from '../../lib/domain/money';
 import { applyProcedureChange } from '../../lib/domain/reportDraft';
 import type { Procedure, Product } from '../../types/records';
 import { ProcedurePickerSheet } from '../library/ProcedurePickerSheet';
@@ -28,7 +28,7 @@ export function ReportProceduresSection(props: ReportProceduresSectionProps): Re
   const openPicker = (): void => setIsPickerOpen(true);
 
   function formatTotal(procedures: Procedure[]): string {
-    return formatAmountInput(sumAmounts(procedures.map(({ price }) => price)));
+    return formatAmountInput(sumProcedures(procedures).price);
   }
 
   function changeProcedures(nextIds: string[], createdProcedure?: Procedure): void {

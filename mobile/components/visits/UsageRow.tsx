@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
 import { formatBatchName, formatItemName } from '../../lib/domain/catalog';
-import { formatUnit } from '../../lib/domain/labels';
 import { getUsageUnit, type DraftUsage } from '../../lib/domain/reportDraft';
 import type { Product } from '../../types/records';
 import { Row, type RowProps } from '../ui/Row';
@@ -13,7 +12,7 @@ interface UsageRowProps extends Pick<RowProps, 'onPress'> {
 }
 
 export function UsageRow({ usage, product, onPress }: UsageRowProps): ReactNode {
-  const { formatDecimal } = useFormatters();
+  const { formatQuantity } = useFormatters();
   const { quantity, batch } = usage;
   const unit = getUsageUnit(usage, product);
   return (
@@ -27,7 +26,9 @@ export function UsageRow({ usage, product, onPress }: UsageRowProps): ReactNode 
             Add quantity
           </Text>
         ) : (
-          <Text variant="bodyBold" isTabular>{`${formatDecimal(quantity)} ${formatUnit(unit, quantity)}`}</Text>
+          <Text variant="bodyBold" isTabular>
+            {formatQuantity(quantity, unit)}
+          </Text>
         )
       }
     />

@@ -4,7 +4,7 @@ import { useEditorForm } from '../../hooks/useEditorForm';
 import { useSheet } from '../../hooks/useSheet';
 import { useLastUsage } from '../../hooks/useVisitReports';
 import { formatItemName } from '../../lib/domain/catalog';
-import { formatUnit, UNIT_LABELS } from '../../lib/domain/labels';
+import { UNIT_LABELS } from '../../lib/domain/labels';
 import { changeUsageUnit, getUsageUnit, type DraftUsage } from '../../lib/domain/reportDraft';
 import { usageFormSchema } from '../../lib/forms/reportForm';
 import type { Client, Product, ProductUnit } from '../../types/records';
@@ -31,7 +31,7 @@ interface UsageSheetProps {
 
 export function UsageSheet({ usage, product, client, onSave, onRemove, onClose }: UsageSheetProps): ReactNode {
   const sheet = useSheet(onClose);
-  const { formatDecimal } = useFormatters();
+  const { formatDecimal, formatQuantity } = useFormatters();
   const { dose: lastDose, batch: lastBatch } = useLastUsage(usage.productId, client.id).data ?? {};
   const { form, hasUnsavedChanges, submitForm } = useEditorForm({
     schema: usageFormSchema,
@@ -74,7 +74,7 @@ export function UsageSheet({ usage, product, client, onSave, onRemove, onClose }
         <ChipGroup>
           <Chip
             icon="time-outline"
-            label={`Last time: ${formatDecimal(lastDose.quantity)} ${formatUnit(lastUnit, lastDose.quantity)}`}
+            label={`Last time: ${formatQuantity(lastDose.quantity, lastUnit)}`}
             onPress={() => applyDose(lastDose.quantity, lastUnit)}
           />
         </ChipGroup>

@@ -1,5 +1,7 @@
 import { format, type Day } from 'date-fns';
+import type { ProductUnit } from '../../types/records';
 import { parseTimeOfDay } from './dates';
+import { formatUnit } from './labels';
 import {
   createMoneyFormatters,
   formatAmountInput,
@@ -26,6 +28,8 @@ export interface Formatters extends MoneyFormatters {
   formatTimeOfDay(timeOfDay: string): string;
   /** A quantity without grouping, for display and as the initial text of an input. */
   formatDecimal(value: number | null): string;
+  /** "1.5 ml" or "2 syringes" */
+  formatQuantity(quantity: number, unit: ProductUnit): string;
   /** The initial text of an amount input. */
   formatAmountInput(amount: number | null): string;
 }
@@ -36,12 +40,14 @@ export function getDecimalSeparator(locale: { decimalSeparator: string | null })
 
 export function createFormatters(locale: DeviceLocale, currency: string): Formatters {
   const formatTime = (date: Date): string => format(date, locale.uses24HourClock ? 'HH:mm' : 'h:mm a');
+  const formatDecimal = (value: number | null): string => formatDecimalInput(value, locale.decimalSeparator);
   return {
     ...createMoneyFormatters(locale.languageTag, currency),
     formatTime,
     formatTimeRange: (start, end) => `${formatTime(start)} – ${formatTime(end)}`,
     formatTimeOfDay: (timeOfDay) => formatTime(parseTimeOfDay(timeOfDay)),
-    formatDecimal: (value) => formatDecimalInput(value, locale.decimalSeparator),
+    formatDecimal,
+    formatQuantity: (quantity, unit) => `${formatDecimal(quantity)} ${formatUnit(unit, quantity)}`,
     formatAmountInput: (amount) => formatAmountInput(amount, locale.decimalSeparator),
   };
 }

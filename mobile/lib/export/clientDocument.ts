@@ -3,7 +3,7 @@ import { STATUS_LABELS } from '../domain/appointmentStatus';
 import { formatBatchName, formatItemName, formatItemNames } from '../domain/catalog';
 import { SKIN_TYPE_LABELS } from '../domain/clientLabels';
 import { formatFullDate, parseCalendarDate } from '../domain/dates';
-import { formatCount, formatUnit, joinDetails, PAYMENT_METHOD_LABELS, PHOTO_KIND_LABELS } from '../domain/labels';
+import { formatCount, joinDetails, PAYMENT_METHOD_LABELS, PHOTO_KIND_LABELS } from '../domain/labels';
 import type { Formatters } from '../domain/locale';
 import { getUsageUnit } from '../domain/reportDraft';
 import type { ClientHistoryExport } from '../repositories/exports';
@@ -77,7 +77,7 @@ function renderUsage(usage: ProductUsage, { products, formatters }: ClientDocume
   const product = products.itemsById[productId];
   return html`<tr>
     <td>${joinDetails(formatItemName(product), product?.manufacturer, batch && formatBatchName(batch))}</td>
-    <td class="amount">${formatters.formatDecimal(quantity)} ${formatUnit(getUsageUnit(usage, product), quantity)}</td>
+    <td class="amount">${formatters.formatQuantity(quantity, getUsageUnit(usage, product))}</td>
   </tr>`;
 }
 
