@@ -8,6 +8,7 @@ import type { Client } from '../../types/records';
 import { Row } from '../ui/Row';
 import { TextButton } from '../ui/TextButton';
 
+/** Renders nothing without a recorded consent. */
 export function PhotoConsentRow({ client }: { client: Client }): ReactNode {
   const saveConsent = useDatabaseAction(setPhotoConsent);
   const [withdrawConsent] = useAsyncHandler(async () => {
@@ -20,9 +21,7 @@ export function PhotoConsentRow({ client }: { client: Client }): ReactNode {
     if (isConfirmed) await saveConsent(client.id, false);
   });
 
-  if (client.photoConsentAt === null) {
-    return <Row icon="shield-outline" title="Photo sharing" subtitle="No consent recorded" />;
-  }
+  if (client.photoConsentAt === null) return null;
   return (
     <Row
       icon="shield-checkmark-outline"
