@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 import { buildApiRecord } from '../support/apiRecords';
 import { getButton, getTextbox, openTab } from '../support/appActions';
-import { getBlock, getBox, getSlot, measureTopDistance } from '../support/calendarActions';
+import { getBlock, getSlot, measureTopDistance } from '../support/calendarActions';
+import { getBox } from '../support/touchGestures';
 import { expect, test } from './fixtures';
 
 const anna = buildApiRecord('client', { name: 'Anna Petrova' });

@@ -1,8 +1,8 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { buildApiRecord } from '../support/apiRecords';
 import { getButton } from '../support/appActions';
-import { getCenter, performDrag, performPinch } from '../support/touchGestures';
+import { getBox, getCenter, performDrag, performPinch } from '../support/touchGestures';
 import { createSolidImage, openClientCard, pushVisitWithPhotos } from '../support/visitActions';
 import { expect, test } from './fixtures';
 
@@ -14,12 +14,6 @@ async function readColor(image: Buffer | string, { x, y }: { x: number; y: numbe
   const region = { left: Math.round(x), top: Math.round(y), width: 1, height: 1 };
   const pixel = await sharp(image).extract(region).removeAlpha().raw().toBuffer();
   return COLOR_NAMES[[...pixel].map((channel) => Math.round(channel / 25.5) / 10).join('')];
-}
-
-async function getBox(locator: Locator) {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} is not visible`);
-  return box;
 }
 
 function getImage(page: Page, name: string) {

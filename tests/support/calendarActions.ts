@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { getButton } from './appActions';
-import { getCenter, performDrag } from './touchGestures';
+import { getBox, getCenter, performDrag } from './touchGestures';
 
 const LONG_PRESS_MS = 900;
 
@@ -15,12 +15,6 @@ export function getSlot(page: Page, time: string) {
 
 export function getDay(page: Page, date: string) {
   return page.getByRole('radiogroup', { name: 'Days of the week' }).getByRole('radio', { name: date });
-}
-
-export async function getBox(locator: Locator) {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} is not visible`);
-  return box;
 }
 
 /** The vertical distance between the top edges of two elements. */

@@ -7,9 +7,14 @@ interface Point {
 
 const STEP_COUNT = 12;
 
-export async function getCenter(locator: Locator): Promise<Point> {
+export async function getBox(locator: Locator) {
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator} is not visible`);
+  return box;
+}
+
+export async function getCenter(locator: Locator): Promise<Point> {
+  const box = await getBox(locator);
   return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
 }
 

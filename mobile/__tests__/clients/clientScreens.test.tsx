@@ -7,6 +7,7 @@ import { deleteRecords } from '../../lib/repositories/deletion';
 import { dismissAllToasts } from '../../lib/stores/toastStore';
 import { buildFields } from '../support/recordFields';
 import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
 let database;
@@ -17,10 +18,6 @@ beforeEach(async () => {
   database = await createTestDatabase();
   clientId = (await insertRecord(database, 'client', { name: 'Anna Petrova', phone: '07400 123456' })).id;
 });
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('client list', () => {
   test('shows the last visit and the visit count', async () => {

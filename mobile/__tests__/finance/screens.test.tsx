@@ -2,13 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { convertToCalendarDate } from '../../lib/domain/dates';
 import { deleteRecords } from '../../lib/repositories/deletion';
 import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
 const today = convertToCalendarDate(new Date());
 
 let database;
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(async () => {
   database = await createTestDatabase();

@@ -28,7 +28,7 @@ function changeAppState(appState) {
   return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
 }
 
-async function leaveAndReturn() {
+async function cycleAppState() {
   await changeAppState('background');
   await changeAppState('active');
 }
@@ -53,7 +53,7 @@ test('Unlock prompts again', async () => {
 test('leaving the app locks it', async () => {
   await renderLockedApp();
 
-  await leaveAndReturn();
+  await cycleAppState();
 
   expect(queryContent()).toBeNull();
 });
@@ -61,7 +61,7 @@ test('leaving the app locks it', async () => {
 test('returning from the camera does not lock it', async () => {
   await renderLockedApp();
 
-  await runExternalActivity(leaveAndReturn);
+  await runExternalActivity(cycleAppState);
 
   expect(queryContent()).toBeOnTheScreen();
 });

@@ -18,7 +18,7 @@ async function markAllSynced() {
 }
 
 /** Runs the cleanup after a sync that ended `dayCount` days from now, and returns the remaining files. */
-async function cleanUpAfter(dayCount) {
+async function runCleanupAfterDays(dayCount) {
   await updateSyncMetadata(database, { lastSyncTime: addDays(new Date(), dayCount).getTime() });
   await cleanUpPhotoFiles(context);
   return photoFiles.listFileNames();
@@ -38,7 +38,7 @@ describe('the file of a draft', () => {
   });
 
   test('is kept for as long as the draft exists', async () => {
-    expect(await cleanUpAfter(365)).toEqual([photo.localUri]);
+    expect(await runCleanupAfterDays(365)).toEqual([photo.localUri]);
   });
 
   test.each([
@@ -48,7 +48,7 @@ describe('the file of a draft', () => {
     await deleteRecords(database, 'client', [draft.clientId]);
     await markAllSynced();
 
-    expect(await cleanUpAfter(dayCount)).toHaveLength(expectedFileCount);
+    expect(await runCleanupAfterDays(dayCount)).toHaveLength(expectedFileCount);
   });
 });
 
@@ -71,27 +71,27 @@ describe('the file of a saved photo', () => {
     await deleteRecords(database, 'photo', [photo.id]);
     await markAllSynced();
 
-    expect(await cleanUpAfter(dayCount)).toHaveLength(expectedFileCount);
+    expect(await runCleanupAfterDays(dayCount)).toHaveLength(expectedFileCount);
   });
 
   test('is kept while the server has not accepted the deletion', async () => {
     await deleteRecords(database, 'photo', [photo.id]);
 
-    expect(await cleanUpAfter(365)).toEqual([photo.localUri]);
+    expect(await runCleanupAfterDays(365)).toEqual([photo.localUri]);
   });
 
   test('is kept after an undo', async () => {
     await undoDeletion(database, await deleteRecords(database, 'visitReport', [draft.reportId]));
     await markAllSynced();
 
-    expect(await cleanUpAfter(365)).toEqual([photo.localUri]);
+    expect(await runCleanupAfterDays(365)).toEqual([photo.localUri]);
   });
 });
 
 test('a file that nothing references is deleted', async () => {
   photoFiles.originalNames.add('interrupted-import.jpg');
 
-  expect(await cleanUpAfter(0)).toEqual([photo.localUri]);
+  expect(await runCleanupAfterDays(0)).toEqual([photo.localUri]);
 });
 
 test('a cleanup that starts during an import keeps the new file', async () => {

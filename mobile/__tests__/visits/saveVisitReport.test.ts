@@ -23,7 +23,7 @@ function findSavedVisit() {
   return findVisit(database, draft.reportId);
 }
 
-async function saveAndReopen(changes = {}) {
+async function saveAndReopenReport(changes = {}) {
   await saveDraft(database, draft, changes);
   return openReportDraft(database, { clientId: draft.clientId, reportId: draft.reportId });
 }
@@ -115,7 +115,7 @@ describe('an edit', () => {
     [130, 0, []],
     [0, 130, [{ amount: 130 }]],
   ])('of the amount from %d to %d updates the income', async (initialAmount, amountPaid, expectedIncome) => {
-    const editDraft = await saveAndReopen({ amountPaid: initialAmount });
+    const editDraft = await saveAndReopenReport({ amountPaid: initialAmount });
 
     await saveDraft(database, editDraft, { amountPaid });
 
@@ -124,7 +124,7 @@ describe('an edit', () => {
 
   test('without changes writes nothing', async () => {
     await importPhoto(context);
-    const editDraft = await saveAndReopen({ usages: [USAGE] });
+    const editDraft = await saveAndReopenReport({ usages: [USAGE] });
     const visit = await findSavedVisit();
 
     await saveDraft(database, editDraft);
@@ -133,7 +133,7 @@ describe('an edit', () => {
   });
 
   test('keeps a field that another device changed', async () => {
-    const editDraft = await saveAndReopen();
+    const editDraft = await saveAndReopenReport();
     await updateRecord(database, 'visitReport', draft.reportId, { amountPaid: 90 });
 
     await saveDraft(database, editDraft, { notes: 'Local notes' });
@@ -142,7 +142,7 @@ describe('an edit', () => {
   });
 
   test('keeps the photos and usages that another device added', async () => {
-    const editDraft = await saveAndReopen({ usages: [USAGE] });
+    const editDraft = await saveAndReopenReport({ usages: [USAGE] });
     const photo = await insertRecord(database, 'photo', { reportId: draft.reportId, clientId: draft.clientId });
     const usage = await insertRecord(database, 'productUsage', { reportId: draft.reportId });
 
@@ -152,7 +152,7 @@ describe('an edit', () => {
   });
 
   test('merges the fields of a usage that both devices changed', async () => {
-    const editDraft = await saveAndReopen({ usages: [USAGE] });
+    const editDraft = await saveAndReopenReport({ usages: [USAGE] });
     await updateRecord(database, 'productUsage', USAGE.id, { batch: 'GL-2' });
 
     await saveDraft(database, editDraft, { usages: [{ ...USAGE, quantity: 3 }] });
@@ -162,7 +162,7 @@ describe('an edit', () => {
 
   test('does not restore an unchanged photo that another device deleted', async () => {
     const photo = await importPhoto(context);
-    const editDraft = await saveAndReopen();
+    const editDraft = await saveAndReopenReport();
     await deleteRecords(database, 'photo', [photo.id]);
 
     await saveDraft(database, editDraft, { notes: 'Local notes' });
@@ -172,7 +172,7 @@ describe('an edit', () => {
 
   test('deletes a photo that was removed from the draft', async () => {
     await importPhoto(context);
-    const editDraft = await saveAndReopen();
+    const editDraft = await saveAndReopenReport();
     await updateDraftPhotos(database, editDraft, () => []);
 
     await saveDraft(database, editDraft);
@@ -182,7 +182,7 @@ describe('an edit', () => {
 
   test('restores a report that was deleted meanwhile, with its photos', async () => {
     const { id } = await importPhoto(context);
-    const editDraft = await saveAndReopen();
+    const editDraft = await saveAndReopenReport();
     await deleteRecords(database, 'visitReport', [draft.reportId]);
 
     await saveDraft(database, editDraft, { notes: 'Local notes' });
@@ -203,7 +203,7 @@ describe('an edit', () => {
   });
 
   test('of the date moves the income', async () => {
-    const editDraft = await saveAndReopen();
+    const editDraft = await saveAndReopenReport();
 
     await saveDraft(database, editDraft, { date: new Date(2027, 3, 2, 9).toISOString() });
 
