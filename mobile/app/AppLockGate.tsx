@@ -18,14 +18,14 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const isLocked = useIsAppLocked();
   const [requestUnlock] = useAsyncHandler(() => unlockApp(deviceAuthentication), logLockFailure);
 
-  const promptIfLocked = useEffectEvent(() => {
+  const requestUnlockIfLocked = useEffectEvent(() => {
     if (!useAppLock.getState().isAuthenticated) requestUnlock();
   });
 
   useEffect(() => {
     if (!isEnabled) return;
-    promptIfLocked();
-    return registerLockTriggers(() => promptIfLocked());
+    requestUnlockIfLocked();
+    return registerLockTriggers(() => requestUnlockIfLocked());
   }, [isEnabled]);
 
   useEffect(() => {

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { describeSignInFailure, type SignInFailure } from '../lib/auth/signInErrors';
 import { useAsyncHandler } from './useAsyncHandler';
 
-type Request = () => Promise<void>;
+type RequestCallback = () => Promise<void>;
 
 interface SignInRequest {
   /** Ignored while another request is running. */
-  runRequest(request: Request): void;
+  runRequest(request: RequestCallback): void;
   isRunning: boolean;
   failure: SignInFailure | null;
   /** Repeats the request that failed. */
@@ -15,9 +15,9 @@ interface SignInRequest {
 }
 
 export function useSignInRequest(): SignInRequest {
-  const [failedAttempt, setFailedAttempt] = useState<{ request: Request; failure: SignInFailure } | null>(null);
+  const [failedAttempt, setFailedAttempt] = useState<{ request: RequestCallback; failure: SignInFailure } | null>(null);
 
-  const [runRequest, isRunning] = useAsyncHandler((request: Request) => {
+  const [runRequest, isRunning] = useAsyncHandler((request: RequestCallback) => {
     setFailedAttempt(null);
     return request().catch((error: unknown) => setFailedAttempt({ request, failure: describeSignInFailure(error) }));
   });

@@ -3,17 +3,17 @@ import type { AccountApi } from '../api/accountApi';
 import type { Database } from '../database/database';
 import { getSyncMetadata, updateSyncMetadata } from '../database/syncMetadata';
 import { computeServerOffset, storeServerRecords } from './serverRecords';
-import type { ProgressListener } from './syncStatus';
+import type { SyncProgressListener } from './syncStatus';
 
-type Page = PullResponse & { serverOffsetMs: number };
+type PulledPage = PullResponse & { serverOffsetMs: number };
 
-async function fetchPage(database: Database, api: AccountApi, cursor: string | null): Promise<Page> {
+async function fetchPage(database: Database, api: AccountApi, cursor: string | null): Promise<PulledPage> {
   const response = await api.pullRecords(cursor);
   return { ...response, serverOffsetMs: computeServerOffset(database, response.serverTime) };
 }
 
 /** Pending and rejected rows are skipped: their push returns the merged record. */
-function storePage(database: Database, { records, cursor, hasMore, serverOffsetMs }: Page): Promise<void> {
+function storePage(database: Database, { records, cursor, hasMore, serverOffsetMs }: PulledPage): Promise<void> {
   return database.runTransaction(async (database) => {
     await storeServerRecords(database, records, (localVersion) => localVersion.syncState === 'synced');
     await updateSyncMetadata(database, { cursor, serverOffsetMs });
@@ -22,7 +22,11 @@ function storePage(database: Database, { records, cursor, hasMore, serverOffsetM
 }
 
 /** Stores every page after the cursor, in order. The next page downloads while the current one is stored. */
-export async function pullChanges(database: Database, api: AccountApi, onProgress: ProgressListener): Promise<void> {
+export async function pullChanges(
+  database: Database,
+  api: AccountApi,
+  onProgress: SyncProgressListener,
+): Promise<void> {
   const { cursor } = await getSyncMetadata(database);
   let page = await fetchPage(database, api, cursor);
   let completedCount = 0;

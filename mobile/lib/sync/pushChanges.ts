@@ -6,7 +6,7 @@ import { updateSyncMetadata } from '../database/syncMetadata';
 import { hasPendingRecords, listPendingRecords } from './pendingRecords';
 import { computeServerOffset, storeServerRecords } from './serverRecords';
 import { splitIntoBatches } from './splitIntoBatches';
-import type { ProgressListener } from './syncStatus';
+import type { SyncProgressListener } from './syncStatus';
 
 type BatchResult = PushResponse & { batch: SyncRecord[]; serverOffsetMs: number };
 
@@ -54,7 +54,11 @@ async function storeBatchResult(database: Database, result: BatchResult): Promis
  * Sends one snapshot of the pending rows in sequential requests, and stops at the first that fails. The next batch
  * uploads while the result of the current one is stored.
  */
-export async function pushChanges(database: Database, api: AccountApi, onProgress: ProgressListener): Promise<void> {
+export async function pushChanges(
+  database: Database,
+  api: AccountApi,
+  onProgress: SyncProgressListener,
+): Promise<void> {
   if (!(await hasPendingRecords(database))) return;
 
   const pendingRecords = await listPendingRecords(database);

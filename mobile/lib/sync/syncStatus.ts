@@ -8,7 +8,7 @@ export interface SyncProgress {
   totalCount: number | null;
 }
 
-export type ProgressListener = (progress: SyncProgress) => void;
+export type SyncProgressListener = (progress: SyncProgress) => void;
 
 export type SyncFailure = 'offline' | 'server' | 'storage';
 

@@ -6,7 +6,7 @@ import { restoreDeletedParents } from '../repositories/recordHierarchy';
 import { hasPendingRecords } from './pendingRecords';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
-import type { ProgressListener } from './syncStatus';
+import type { SyncProgressListener } from './syncStatus';
 
 /** Deferred while a row is pending: the pull skipped that row, so the local state is not the server's. */
 function repairInconsistencies(database: Database): Promise<void> {
@@ -24,7 +24,7 @@ function repairInconsistencies(database: Database): Promise<void> {
 export async function synchronizeRecords(
   database: Database,
   api: AccountApi,
-  onProgress: ProgressListener = () => undefined,
+  onProgress: SyncProgressListener = () => undefined,
 ): Promise<void> {
   await pushChanges(database, api, onProgress);
   await pullChanges(database, api, onProgress);

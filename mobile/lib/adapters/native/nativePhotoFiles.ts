@@ -6,7 +6,7 @@ function findFileUri(directory: Directory, fileName: string): string | null {
   return file.exists ? file.uri : null;
 }
 
-function deleteIfExists(entry: File | Directory): void {
+function deleteEntryIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
@@ -53,12 +53,13 @@ export function openNativePhotoFiles(storageId: string): PhotoFiles {
     listFileNames: async () =>
       directories.flatMap((directory) => (directory.exists ? directory.list() : [])).map((file) => file.name),
 
-    deleteFile: async (fileName) => directories.forEach((directory) => deleteIfExists(new File(directory, fileName))),
+    deleteFile: async (fileName) =>
+      directories.forEach((directory) => deleteEntryIfExists(new File(directory, fileName))),
 
     async deleteTemporaryFile(uri) {
-      if (uri.startsWith(Paths.cache.uri)) deleteIfExists(new File(uri));
+      if (uri.startsWith(Paths.cache.uri)) deleteEntryIfExists(new File(uri));
     },
 
-    deleteAllFiles: async () => directories.forEach(deleteIfExists),
+    deleteAllFiles: async () => directories.forEach(deleteEntryIfExists),
   };
 }
