@@ -13,7 +13,6 @@ export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }
