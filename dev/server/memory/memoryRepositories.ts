@@ -32,11 +32,10 @@ function createMemoryCodeRepository(codesByEmail: Map<string, StoredCode>): Sign
 }
 
 /** Passed to `createApp`, these make the in-memory server: the routes and merge rules are the production ones. */
-export function createMemoryRepositories(): Repositories {
+export function createMemoryRepositories(recordsByAccountId = new Map<string, AccountRecords>()): Repositories {
   const accountIdsByEmail = new Map<string, string>();
   const codesByEmail = new Map<string, StoredCode>();
   const sessionsById = new Map<string, StoredSession>();
-  const recordsByAccountId = new Map<string, AccountRecords>();
   const records = createMemoryRecordRepository(recordsByAccountId);
 
   async function findOrCreateAccount(email: string): Promise<string> {

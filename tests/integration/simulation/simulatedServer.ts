@@ -1,7 +1,6 @@
 import { createSessionService } from '../../../backend/src/auth/sessionService';
 import { createLogger } from '../../../backend/src/http/logging';
 import { recoverFromRestore } from '../../../backend/src/restoreRecovery';
-import { createMemoryRecordRepository } from '../../../dev/server/memory/memoryRecordRepository';
 import { createMemoryRepositories } from '../../../dev/server/memory/memoryRepositories';
 import { startMemoryServer } from '../support/memoryServer';
 
@@ -11,7 +10,7 @@ export const ACCOUNT_ID = '00000000-0000-4000-8000-00000000000a';
 export async function startSimulatedServer() {
   const recordsByAccountId = new Map([[ACCOUNT_ID, new Map()]]);
   const server = await startMemoryServer({
-    repositories: { ...createMemoryRepositories(), records: createMemoryRecordRepository(recordsByAccountId) },
+    repositories: createMemoryRepositories(recordsByAccountId),
     logger: createLogger('silent', { write: () => undefined }),
   });
   const { dependencies } = server;
