@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { startOfMinute } from 'date-fns';
 import {
   getVisitTotals,
   listRankedProcedureIds,
@@ -10,7 +11,8 @@ import { useCurrentTime } from './useCurrentTime';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
 export function useRecentClients(): UseQueryResult<RecentClient[]> {
-  const currentTime = useCurrentTime();
+  // Rounded, so that all callers share one query.
+  const currentTime = startOfMinute(useCurrentTime());
   return useDatabaseQuery({
     queryKey: ['recentClients', currentTime],
     tables: ['clients', 'appointments', 'visitReports'],

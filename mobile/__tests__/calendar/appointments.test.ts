@@ -174,6 +174,25 @@ test('recent clients are ordered by their last past appointment', async () => {
   expect(clients.map(({ name }) => name)).toEqual(['Yesterday', 'Last week', 'Next week']);
 });
 
+test('one client’s many appointments do not displace the other recent clients', async () => {
+  const [frequentClient, earlierClient] = [
+    await insertRecord(database, 'client'),
+    await insertRecord(database, 'client'),
+  ];
+  await insertRecord(database, 'appointment', { clientId: earlierClient.id, start: buildInstant('10:00', 1) });
+  for (let dayOfMonth = 2; dayOfMonth <= 10; dayOfMonth += 1) {
+    await insertRecord(database, 'appointment', {
+      clientId: frequentClient.id,
+      start: buildInstant('10:00', dayOfMonth),
+    });
+    await insertRecord(database, 'client');
+  }
+
+  const clients = await listRecentClients(database, buildTime('10:00'));
+
+  expect(clients.slice(0, 2)).toMatchObject([{ id: frequentClient.id }, { id: earlierClient.id }]);
+});
+
 test('the procedures of a client’s last visit rank above the most booked ones', async () => {
   await insertCompletedVisit(database, { clientId: 'anna', date: buildInstant('10:00', 1), procedureIds: ['peel'] });
   await insertCompletedVisit(database, { clientId: 'anna', date: buildInstant('10:00', 8), procedureIds: ['mask'] });

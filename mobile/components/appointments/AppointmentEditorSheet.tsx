@@ -2,6 +2,7 @@ import { max, startOfDay } from 'date-fns';
 import { useState, type ReactNode } from 'react';
 import { useSettings } from '../../contexts/SettingsContext';
 import type { AppointmentPrefill } from '../../hooks/useAppointmentForm';
+import { useRankedProcedureIds, useRecentClients } from '../../hooks/useBookingSuggestions';
 import { useProcedureCatalog } from '../../hooks/useCatalog';
 import { useRecord } from '../../hooks/useRecords';
 import { useSchedule } from '../../hooks/useSchedule';
@@ -26,6 +27,9 @@ export function AppointmentEditorSheet(props: AppointmentEditorSheetProps): Reac
   const sheet = useSheet(onClose);
   const settings = useSettings();
   const [earliestStart] = useState(() => max([new Date(), startOfDay(prefill.day ?? new Date())]));
+  // Queued first, so that the form mounts with its suggestions instead of rendering again during its animation.
+  useRecentClients();
+  useRankedProcedureIds(prefill.clientId ?? '');
   const appointmentQuery = useRecord('appointment', appointmentId);
   const catalogQuery = useProcedureCatalog();
   const scheduleQuery = useSchedule(getDaysInterval(earliestStart, FREE_TIME_SEARCH_DAY_COUNT));
