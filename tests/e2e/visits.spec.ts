@@ -123,6 +123,16 @@ test.describe('with a scheduled appointment', () => {
     await expect(page.getByRole('dialog').getByLabel('Date', { exact: true })).toHaveValue('2027-04-14');
   });
 
+  test('the offer of a next visit shows that it has been booked', async ({ page }) => {
+    await startReport(page);
+    await saveReport(page);
+
+    await getButton(page, /^Book next visit/).tap();
+    await getButton(page, 'Save appointment').tap();
+
+    await expect(page.getByText('Already booked for Wed, 14 Apr')).toBeVisible();
+  });
+
   test('a draft with a photo survives a reload and books no income', async ({ page }) => {
     await startReport(page);
     await getTextbox(page, 'Notes').fill('Slight redness');

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useProcedureCatalog } from '../../hooks/useCatalog';
 import { useRecord } from '../../hooks/useRecords';
 import { formatWeekdayDate } from '../../lib/domain/dates';
-import { buildAftercareMessage, suggestNextVisit } from '../../lib/domain/nextSteps';
+import { buildAftercareMessage, suggestNextVisit, type NextVisit } from '../../lib/domain/nextSteps';
+import type { UpcomingAppointment } from '../../lib/repositories/clientHistory';
 import { AppointmentEditorSheet } from '../appointments/AppointmentEditorSheet';
 import { MessageSheet } from '../clients/MessageSheet';
 import { IconTile } from '../ui/IconTile';
@@ -10,13 +11,24 @@ import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
 
+interface VisitNextStepsProps {
+  reportId: string;
+  /** In chronological order. */
+  upcomingAppointments: UpcomingAppointment[];
+}
+
+function describeNextVisit(nextVisit: NextVisit | null, nextAppointment?: UpcomingAppointment): string {
+  if (nextAppointment) return `Already booked for ${formatWeekdayDate(new Date(nextAppointment.start))}`;
+  return nextVisit ? `Due ${formatWeekdayDate(nextVisit.day)}` : 'Choose a date';
+}
+
 function describeAftercare(phone: string | null, message: string): string {
   if (!phone) return 'Add a phone number first';
   return message === '' ? 'Write a message' : 'By SMS or WhatsApp';
 }
 
 /** A section that follows up on a report that was just saved, or nothing once that report is deleted. */
-export function VisitNextSteps({ reportId }: { reportId: string }): ReactNode {
+export function VisitNextSteps({ reportId, upcomingAppointments }: VisitNextStepsProps): ReactNode {
   const { data: report } = useRecord('visitReport', reportId);
   const { data: client } = useRecord('client', report?.clientId);
   const { data: catalog } = useProcedureCatalog();
@@ -26,6 +38,9 @@ export function VisitNextSteps({ reportId }: { reportId: string }): ReactNode {
   const procedures = report.procedureIds.flatMap((id) => catalog.itemsById[id] ?? []);
   const bookableProcedures = procedures.filter(({ deletedAt }) => deletedAt === null);
   const nextVisit = suggestNextVisit(new Date(report.date), bookableProcedures);
+  const nextAppointment = upcomingAppointments.find(
+    ({ id, start }) => id !== report.appointmentId && start > report.date,
+  );
   const message = buildAftercareMessage(procedures);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -36,7 +51,7 @@ export function VisitNextSteps({ reportId }: { reportId: string }): ReactNode {
         <Row
           leading={<IconTile icon="calendar-outline" color="success" />}
           title="Book next visit"
-          subtitle={nextVisit ? `Due ${formatWeekdayDate(nextVisit.day)}` : 'Choose a date'}
+          subtitle={describeNextVisit(nextVisit, nextAppointment)}
           hasChevron
           onPress={() => setOpenSheet('booking')}
         />

@@ -43,7 +43,9 @@ export function ClientOverview({
     <View style={styles.overview}>
       <ClientIdentity client={client} />
       <AllergyBanner client={client} />
-      {savedReportId !== undefined && <VisitNextSteps reportId={savedReportId} />}
+      {savedReportId !== undefined && (
+        <VisitNextSteps reportId={savedReportId} upcomingAppointments={history.upcomingAppointments} />
+      )}
       <View style={styles.actions}>
         <Button label="Book" icon="add" onPress={() => setIsBooking(true)} style={styles.bookButton} />
         <Button
