@@ -31,3 +31,16 @@ export function useAccountSetup(): UseQueryResult<AccountSetup> {
     runQuery: getAccountSetup,
   });
 }
+
+/** True from the first page of this device's first pull until its last page. */
+export function useIsDownloadIncomplete(): boolean {
+  const { data = false } = useDatabaseQuery({
+    queryKey: ['isDownloadIncomplete'],
+    tables: ['syncMetadata'],
+    async runQuery(database) {
+      const { cursor, lastSyncTime } = await getSyncMetadata(database);
+      return cursor !== null && lastSyncTime === null;
+    },
+  });
+  return data;
+}

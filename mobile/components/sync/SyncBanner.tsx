@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsDownloadIncomplete } from '../../hooks/useAccountSetup';
 import { useSyncStatus } from '../../hooks/useSync';
 import { describeProgress } from '../../lib/sync/backupSummary';
 import type { SyncFailure } from '../../lib/sync/syncStatus';
@@ -12,16 +13,22 @@ const FAILURE_MESSAGES: Record<SyncFailure, BannerMessage> = {
   storage: { title: 'Backup is paused.', text: 'Check that this phone has free space.' },
 };
 
+/** Without it, the missing records would look like free slots and an empty client list. */
+const INCOMPLETE_DOWNLOAD_MESSAGE: BannerMessage = {
+  title: 'Download paused.',
+  text: 'Some clients and appointments aren’t on this phone yet.',
+};
+
 /** Shown only while sync is failing or a long transfer is running. */
 export function SyncBanner(): ReactNode {
   const failure = useSyncStatus((status) => status.failure);
   const progress = useSyncStatus((status) => status.progress);
+  const isDownloadIncomplete = useIsDownloadIncomplete();
 
   if (failure) {
     const color = failure === 'offline' ? 'info' : 'warning';
-    return (
-      <Banner color={color} icon="cloud-offline-outline" messages={[FAILURE_MESSAGES[failure]]} style={styles.banner} />
-    );
+    const messages = [FAILURE_MESSAGES[failure], ...(isDownloadIncomplete ? [INCOMPLETE_DOWNLOAD_MESSAGE] : [])];
+    return <Banner color={color} icon="cloud-offline-outline" messages={messages} style={styles.banner} />;
   }
   if (!progress) return null;
   const { title, text } = describeProgress(progress);
