@@ -12,6 +12,7 @@ test('a month of the demo practice', async ({ page, account, deviceTime, openApp
   await account.seedPractice(deviceTime);
   await openApp();
   await openTab(page, 'Finance');
+  await getButton(page, 'Show all: By procedure').waitFor();
   await captureState('finance');
 
   await getButton(page, 'Show all: By procedure').tap();

@@ -94,6 +94,7 @@ test('report editor', async ({ page, account, openApp, captureState }) => {
   await getButton(page, 'Save report').tap();
   await captureState('report-missing-quantity');
   await getButton(page, 'Save anyway').tap();
+  await getButton(page, /^Book next visit/).waitFor();
   await captureState('report-next-steps');
   await getButton(page, /^Send aftercare/).tap();
   await captureState('report-aftercare');
