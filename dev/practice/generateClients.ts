@@ -24,7 +24,7 @@ const ALLERGIES = ['Latex', 'Nickel', 'Fragrance', 'Aspirin', 'Almond oil'];
 const CONTRAINDICATIONS = ['Rosacea: no steam', 'Takes blood thinners', 'Keloid scarring'];
 const NOTES = ['Prefers mornings.', 'Referred by her sister.', 'Likes a quiet room.', 'Getting married in the summer.'];
 
-function pickOccasionally(values: string[], probability: number): string {
+function pickOptionalValue(values: string[], probability: number): string {
   return faker.datatype.boolean(probability) ? faker.helpers.arrayElement(values) : '';
 }
 
@@ -43,9 +43,9 @@ export function generateClients(clientCount: number, currentTime: Date): ApiReco
       phone: buildPhoneNumber(index),
       birthDate: convertToCalendarDate(subYears(nextBirthday, faker.number.int({ min: 23, max: maxAge }))),
       skinType: faker.helpers.arrayElement(['normal', 'dry', 'oily', 'combination', 'sensitive'] as const),
-      allergies: pickOccasionally(ALLERGIES, 0.12),
-      contraindications: pickOccasionally(CONTRAINDICATIONS, 0.06),
-      notes: pickOccasionally(NOTES, 0.3),
+      allergies: pickOptionalValue(ALLERGIES, 0.12),
+      contraindications: pickOptionalValue(CONTRAINDICATIONS, 0.06),
+      notes: pickOptionalValue(NOTES, 0.3),
       ...FIXED_CLIENTS[index],
     });
   });

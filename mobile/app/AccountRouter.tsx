@@ -1,8 +1,8 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type InitialState } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { ErrorState } from '../components/ui/ErrorState';
 import { Screen } from '../components/ui/Screen';
+import { SheetHost } from '../components/ui/SheetHost';
 import { SettingsProvider } from '../contexts/SettingsContext';
 import { useAccountSetup } from '../hooks/useAccountSetup';
 import { useTheme } from '../lib/theme/useTheme';
@@ -25,7 +25,7 @@ export function AccountRouter({ initialState }: { initialState?: InitialState })
         initialState={initialState}
         theme={{ ...DefaultTheme, dark: themeName === 'dark', colors: navigationColors }}
       >
-        <PortalProvider>{setup.stage === 'firstRun' ? <FirstRunScreen /> : <RootNavigator />}</PortalProvider>
+        <SheetHost>{setup.stage === 'firstRun' ? <FirstRunScreen /> : <RootNavigator />}</SheetHost>
       </NavigationContainer>
     </SettingsProvider>
   );

@@ -1,11 +1,10 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { findRecord } from '../../lib/database/recordRows';
 import { renderScreen } from '../support/renderScreen';
+import { pressButton } from '../support/screenActions';
 import { createTestDatabase, insertRecord } from '../support/testDatabase';
 
 let database;
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(async () => {
   database = await createTestDatabase();
@@ -55,7 +54,7 @@ test('a first download shows its progress', async () => {
   expect(await screen.findByText('300 items so far')).toBeOnTheScreen();
 });
 
-test('a rejected record shows the field in her words', async () => {
+test('a rejected record shows the field by its label', async () => {
   await insertRecord(database, 'client');
   await database.writeTable(
     'clients',
@@ -82,4 +81,12 @@ test.each([
   await pressButton('Retry all');
 
   expect(await findRecord(database, recordType, id)).toMatchObject(expectedState);
+});
+
+test('an open sheet hides the screen behind it from screen readers', async () => {
+  await renderScreen(database, 'Settings');
+
+  await pressButton(/Appearance/);
+
+  expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
 });

@@ -8,6 +8,7 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import type { SheetController } from '../../hooks/useSheet';
 import { confirmDiscard } from '../../lib/stores/confirmationStore';
+import { registerOpenSheet } from '../../lib/stores/sheetStore';
 import { ANIMATION_DURATION_MS, radii, spacing } from '../../lib/theme/tokens';
 import { createStyleHook } from '../../lib/theme/useTheme';
 import { PinnedFooter } from './PinnedFooter';
@@ -60,6 +61,7 @@ export function Sheet({
 
   useEffect(() => recordFirstTap(), [recordFirstTap]);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => (isClosing ? undefined : registerOpenSheet()), [isClosing]);
 
   const notifyClosed = useEffectEvent(onClosed);
   useEffect(() => {
