@@ -55,7 +55,7 @@ function pickPastStatus(): AppointmentStatus {
 
 /**
  * In chronological order. Clients are drawn from a shuffled rotation, which spaces out each client's visits. The last
- * appointment belongs to the first client, so that she has an upcoming one on any date.
+ * appointment belongs to the first client, which therefore has an upcoming one on any date.
  */
 export function generateAppointments(options: ScheduleOptions): ApiRecord<'appointment'>[] {
   const { days, clients, procedures, currentTime, inactiveClientCount = 0 } = options;

@@ -4,13 +4,12 @@ import {
   dragBlockToSlot,
   emulateAmericanCalendar,
   getBlock,
-  getBox,
   getDay,
   getSlot,
   measureTopDistance,
   swipeToNextPage,
 } from '../support/calendarActions';
-import { getCenter, performDrag } from '../support/touchGestures';
+import { getBox, getCenter, performDrag } from '../support/touchGestures';
 import { expect, test } from './fixtures';
 
 const anna = buildApiRecord('client', { name: 'Anna Petrova' });

@@ -7,10 +7,10 @@ interface Point {
 
 const STEP_COUNT = 12;
 
-export async function getBox(locator: Locator) {
-  const box = await locator.boundingBox();
-  if (!box) throw new Error(`${locator} is not visible`);
-  return box;
+/** Measures again when the element is replaced meanwhile, as a thumbnail is by its full-size photo. */
+export async function getBox(locator: Locator): Promise<Point & { width: number; height: number }> {
+  await locator.waitFor();
+  return (await locator.boundingBox()) ?? getBox(locator);
 }
 
 export async function getCenter(locator: Locator): Promise<Point> {

@@ -29,7 +29,7 @@ function listAppointments() {
 }
 
 describe('createBooking', () => {
-  test('creates a new client with her appointment', async () => {
+  test('creates a new client with the appointment', async () => {
     await createBooking(database, buildBooking({ client: { name: 'Test A', phone: '0172 000' } }));
 
     const [appointment] = await listAppointments();

@@ -4,7 +4,7 @@ import { useFormatters } from '../../contexts/SettingsContext';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { isReportOverdue } from '../../lib/domain/appointmentStatus';
 import { getNextVisitDay } from '../../lib/domain/booking';
-import { findItems, type Catalog } from '../../lib/domain/catalog';
+import { findActiveItems, type Catalog } from '../../lib/domain/catalog';
 import { formatDateAndTime } from '../../lib/domain/schedule';
 import { showToast } from '../../lib/stores/toastStore';
 import type { Appointment, Client, Procedure } from '../../types/records';
@@ -34,7 +34,7 @@ export function AppointmentDetails({ appointment, client, catalog }: Appointment
   const formatters = useFormatters();
   const currentTime = useCurrentTime();
   const [isBookingAgain, setIsBookingAgain] = useState(false);
-  const nextVisitDay = getNextVisitDay(new Date(start), findItems(catalog, procedureIds));
+  const nextVisitDay = getNextVisitDay(new Date(start), findActiveItems(catalog, procedureIds));
 
   function announceBooking(bookedStart: Date): void {
     showToast({ message: `Booked for ${formatDateAndTime(bookedStart, formatters)}`, icon: 'calendar-outline' });

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useProcedureCatalog } from '../../hooks/useCatalog';
 import { useRecord } from '../../hooks/useRecords';
+import { findActiveItems, findItems } from '../../lib/domain/catalog';
 import { formatWeekdayDate } from '../../lib/domain/dates';
 import { buildAftercareMessage, suggestNextVisit, type NextVisit } from '../../lib/domain/nextSteps';
 import type { UpcomingAppointment } from '../../lib/repositories/clientHistory';
@@ -35,8 +36,8 @@ export function VisitNextSteps({ reportId, upcomingAppointments }: VisitNextStep
   const [openSheet, setOpenSheet] = useState<'booking' | 'aftercare' | null>(null);
   if (!report || report.deletedAt !== null || !client || !catalog) return null;
 
-  const procedures = report.procedureIds.flatMap((id) => catalog.itemsById[id] ?? []);
-  const bookableProcedures = procedures.filter(({ deletedAt }) => deletedAt === null);
+  const procedures = findItems(catalog, report.procedureIds);
+  const bookableProcedures = findActiveItems(catalog, report.procedureIds);
   const nextVisit = suggestNextVisit(new Date(report.date), bookableProcedures);
   const nextAppointment = upcomingAppointments.find(
     ({ id, start }) => id !== report.appointmentId && start > report.date,
