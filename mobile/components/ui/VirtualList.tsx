@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { Keyboard, RefreshControl, StyleSheet } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, spacing } from '../../lib/theme/tokens';
 import { useTheme } from '../../lib/theme/useTheme';
 
@@ -29,7 +29,7 @@ export function VirtualList<Item>({ refreshing, onRefresh, ...props }: VirtualLi
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       overrideProps={INITIAL_DRAW}
       contentContainerStyle={styles.content}
