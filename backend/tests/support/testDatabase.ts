@@ -21,5 +21,5 @@ export async function createTestDatabase() {
   const databaseUrl = buildDatabaseUrl(databaseName);
   await runMaintenanceQuery(`CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`);
   await applyMigrations(databaseUrl);
-  return { databaseUrl, dropDatabase: () => runMaintenanceQuery(`DROP DATABASE ${databaseName} WITH (FORCE)`) };
+  return { databaseUrl, dropDatabase: () => runMaintenanceQuery(`DROP DATABASE ${databaseName}`) };
 }

@@ -245,7 +245,7 @@ describe('appointment detail', () => {
 
     await pressControl('Send reminder');
     await pressControl('SMS');
-    await waitFor(() => expect(screen.queryByLabelText('SMS')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('SMS')).not.toBeOnTheScreen());
 
     expect(await screen.findByText(/^Reminded Wed, 17 Mar/)).toBeOnTheScreen();
   });
