@@ -142,6 +142,10 @@ test('the shared image has each eye bar where it was placed, and no metadata', a
 test('a swipe in the viewer shows the neighbouring photo', async ({ page }) => {
   await getButton(page, AFTER_NAME).tap();
   await page.getByRole('heading', { name: 'Photo 3 of 3' }).waitFor();
+  // The thumbnail is shown until the full-size photo replaces it.
+  await expect
+    .poll(() => getImage(page, AFTER_NAME).evaluateAll((images) => images.map((image) => image.naturalHeight)))
+    .toEqual([800]);
   const center = await getCenter(getImage(page, AFTER_NAME));
 
   await performDrag(page, { ...center, x: 50 }, { ...center, x: 340 });
