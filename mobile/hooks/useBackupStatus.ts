@@ -7,7 +7,7 @@ import { useDatabaseQuery } from './useDatabaseQuery';
 export function useBackupStatus(): UseQueryResult<BackupStatus> {
   return useDatabaseQuery({
     queryKey: ['backupStatus'],
-    tables: [...RECORD_TABLE_NAMES, 'reportDrafts'],
+    tables: [...RECORD_TABLE_NAMES, 'reportDrafts', 'syncState'],
     runQuery: getBackupStatus,
   });
 }

@@ -15,10 +15,13 @@ export function useFinanceOverview(period: Period, today: string): UseQueryResul
     queryKey: ['financeOverview', period, today],
     tables: ['transactions', 'visitReports', 'productUsages', 'procedures'],
     runQuery: (database) =>
-      database.runTransaction(async (database) => ({
-        summary: await getFinanceSummary(database, period),
-        profitChange: await getProfitChange(database, period, today),
-      })),
+      database.runTransaction(async (database) => {
+        const [summary, profitChange] = await Promise.all([
+          getFinanceSummary(database, period),
+          getProfitChange(database, period, today),
+        ]);
+        return { summary, profitChange };
+      }),
     keepsPreviousData: true,
     tabName: 'Finance',
   });

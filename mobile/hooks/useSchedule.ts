@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { startOfWeek } from 'date-fns';
+import { addDays, startOfWeek } from 'date-fns';
 import { useDeviceLocale } from '../contexts/DeviceLocaleContext';
-import { DAYS_PER_WEEK } from '../lib/domain/calendarDays';
-import { getDaysInterval, type TimeInterval } from '../lib/domain/intervals';
+import { DAYS_PER_WEEK, getMonthGridInterval } from '../lib/domain/calendarDays';
+import type { TimeInterval } from '../lib/domain/intervals';
 import type { Schedule } from '../lib/domain/schedule';
 import { getSchedule } from '../lib/repositories/schedule';
 import { useDatabaseQuery } from './useDatabaseQuery';
@@ -15,8 +15,12 @@ export function useSchedule(interval: TimeInterval): UseQueryResult<Schedule> {
   });
 }
 
-/** The schedule of the week that contains `day`. All parts of the calendar share it, so changing day runs no query. */
-export function useWeekSchedule(day: Date): UseQueryResult<Schedule> {
+/**
+ * A schedule that includes the week of `day`. It covers that week's month, and the calendar and the month picker share
+ * it, so changing day or week within a month runs no query.
+ */
+export function useSurroundingSchedule(day: Date): UseQueryResult<Schedule> {
   const { weekStartsOn } = useDeviceLocale();
-  return useSchedule(getDaysInterval(startOfWeek(day, { weekStartsOn }), DAYS_PER_WEEK));
+  const middleOfWeek = addDays(startOfWeek(day, { weekStartsOn }), Math.floor(DAYS_PER_WEEK / 2));
+  return useSchedule(getMonthGridInterval(middleOfWeek, weekStartsOn));
 }

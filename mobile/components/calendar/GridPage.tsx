@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useProcedureCatalog } from '../../hooks/useCatalog';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
-import { useWeekSchedule } from '../../hooks/useSchedule';
+import { useSurroundingSchedule } from '../../hooks/useSchedule';
 import { isReportOverdue } from '../../lib/domain/appointmentStatus';
 import { listDays } from '../../lib/domain/calendarDays';
 import { formatItemNames } from '../../lib/domain/catalog';
@@ -32,7 +32,7 @@ interface GridPageProps {
 
 export function GridPage(props: GridPageProps): ReactNode {
   const { firstDate, metrics, scroll, onPressSlot, onPressAppointment, onDraggingChange } = props;
-  const schedule = useWeekSchedule(parseCalendarDate(firstDate)).data ?? EMPTY_SCHEDULE;
+  const schedule = useSurroundingSchedule(parseCalendarDate(firstDate)).data ?? EMPTY_SCHEDULE;
   const { data: catalog } = useProcedureCatalog();
   const currentTime = useCurrentTime();
   // The compiler memoizes neither, so every slot and block would render again with the page.

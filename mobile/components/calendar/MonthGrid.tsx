@@ -1,16 +1,12 @@
-import { addWeeks, format, isSameDay, isSameMonth, startOfMonth, startOfWeek } from 'date-fns';
+import { addWeeks, format, isSameDay, isSameMonth } from 'date-fns';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceLocale } from '../../contexts/DeviceLocaleContext';
 import { useSchedule } from '../../hooks/useSchedule';
-import { DAYS_PER_WEEK, listDays, summarizeDay } from '../../lib/domain/calendarDays';
-import { getDaysInterval } from '../../lib/domain/intervals';
+import { DAYS_PER_WEEK, getMonthGridInterval, listDays, summarizeDay, WEEKS_PER_MONTH_GRID } from '../../lib/domain/calendarDays';
 import { spacing } from '../../lib/theme/tokens';
 import { Text } from '../ui/Text';
 import { DayButton } from './DayButton';
-
-/** Enough for any month, so the sheet keeps its height. */
-const WEEK_COUNT = 6;
 
 interface MonthGridProps {
   month: Date;
@@ -21,8 +17,9 @@ interface MonthGridProps {
 
 export function MonthGrid({ month, selectedDay, today, onSelectDay }: MonthGridProps): ReactNode {
   const { weekStartsOn } = useDeviceLocale();
-  const firstDay = startOfWeek(startOfMonth(month), { weekStartsOn });
-  const { data: schedule } = useSchedule(getDaysInterval(firstDay, WEEK_COUNT * DAYS_PER_WEEK));
+  const interval = getMonthGridInterval(month, weekStartsOn);
+  const firstDay = interval.start;
+  const { data: schedule } = useSchedule(interval);
 
   return (
     <View role="radiogroup" aria-label={format(month, 'MMMM yyyy')}>
@@ -33,7 +30,7 @@ export function MonthGrid({ month, selectedDay, today, onSelectDay }: MonthGridP
           </Text>
         ))}
       </View>
-      {Array.from({ length: WEEK_COUNT }, (_, weekIndex) => (
+      {Array.from({ length: WEEKS_PER_MONTH_GRID }, (_, weekIndex) => (
         <View key={weekIndex} style={styles.week}>
           {listDays(addWeeks(firstDay, weekIndex), DAYS_PER_WEEK).map((day) => (
             <DayButton

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceLocale } from '../../contexts/DeviceLocaleContext';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useWeekSchedule } from '../../hooks/useSchedule';
+import { useSurroundingSchedule } from '../../hooks/useSchedule';
 import { listWeekDays, summarizeDay } from '../../lib/domain/calendarDays';
 import { getWorkingInterval } from '../../lib/domain/workingHours';
 import { spacing } from '../../lib/theme/tokens';
@@ -21,7 +21,7 @@ interface WeekStripProps {
 export function WeekStrip({ selectedDay, today, isWeekView, onSelectDay }: WeekStripProps): ReactNode {
   const settings = useSettings();
   const { weekStartsOn } = useDeviceLocale();
-  const { data: schedule } = useWeekSchedule(selectedDay);
+  const { data: schedule } = useSurroundingSchedule(selectedDay);
   return (
     <View role="radiogroup" aria-label="Days of the week" style={[styles.strip, !isWeekView && styles.gutter]}>
       {listWeekDays(selectedDay, weekStartsOn).map((day) => (

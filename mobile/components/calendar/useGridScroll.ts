@@ -10,7 +10,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { useSettings } from '../../contexts/SettingsContext';
-import { useWeekSchedule } from '../../hooks/useSchedule';
+import { useSurroundingSchedule } from '../../hooks/useSchedule';
 import { listDays } from '../../lib/domain/calendarDays';
 import { getRelevantMinute } from '../../lib/domain/relevantMinute';
 import type { AppointmentSummary } from '../../lib/domain/schedule';
@@ -37,7 +37,7 @@ export interface GridScroll {
 export function useGridScroll(firstDay: Date, metrics: GridMetrics, request: ScrollRequest): GridScroll {
   const { minuteHeight, dayCount } = metrics;
   const settings = useSettings();
-  const { data: schedule } = useWeekSchedule(firstDay);
+  const { data: schedule } = useSurroundingSchedule(firstDay);
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../lib/theme/colors';
 import { typography, type TextVariant } from '../../lib/theme/tokens';
-import { useTheme } from '../../lib/theme/useTheme';
+import { createStyleHook } from '../../lib/theme/useTheme';
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -22,13 +22,13 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isTabular && styles.tabular,
         isCentered && styles.centered,
         style,
@@ -43,3 +43,7 @@ const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });
+
+const useColorStyles = createStyleHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([colorName, color]) => [colorName, { color }])),
+);

@@ -1,4 +1,4 @@
-import { createTaskQueue } from '../../utils/createTaskQueue';
+import { createReadWriteQueue } from '../../utils/createReadWriteQueue';
 import { decodeRows } from './decodeRows';
 import type { TableName } from './recordTables';
 
@@ -64,15 +64,18 @@ function createTransactionHandle(
   return handle;
 }
 
-/** Serializes all access through one queue: on a shared connection, a concurrent query would join the transaction. */
+/**
+ * A transaction runs alone, because on a shared connection a concurrent query would join it. Other reads overlap, which
+ * hides the round trips that the driver needs for each statement.
+ */
 export function createDatabase(connection: SqlConnection, context: DatabaseContext): RootDatabase {
   const listeners = new Set<CommitListener>();
   const reader = createTransactionHandle(connection, context, new Set());
-  const enqueueTask = createTaskQueue();
+  const { enqueueRead, enqueueWrite } = createReadWriteQueue();
 
   async function runTransaction<Result>(callback: (database: Database) => Promise<Result>): Promise<Result> {
     const changedTables = new Set<TableName>();
-    const result = await enqueueTask(async () => {
+    const result = await enqueueWrite(async () => {
       await connection.executeScript('BEGIN IMMEDIATE');
       try {
         const callbackResult = await callback(createTransactionHandle(connection, context, changedTables));
@@ -90,8 +93,8 @@ export function createDatabase(connection: SqlConnection, context: DatabaseConte
 
   return {
     ...context,
-    getAll: (sql, parameters) => enqueueTask(() => reader.getAll(sql, parameters)),
-    getFirst: (sql, parameters) => enqueueTask(() => reader.getFirst(sql, parameters)),
+    getAll: (sql, parameters) => enqueueRead(() => reader.getAll(sql, parameters)),
+    getFirst: (sql, parameters) => enqueueRead(() => reader.getFirst(sql, parameters)),
     writeTable: (tableName, sql, parameters) =>
       runTransaction((handle) => handle.writeTable(tableName, sql, parameters)),
     runTransaction,
@@ -99,6 +102,6 @@ export function createDatabase(connection: SqlConnection, context: DatabaseConte
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => enqueueTask(() => connection.close()),
+    close: () => enqueueWrite(() => connection.close()),
   };
 }

@@ -1,3 +1,4 @@
+import isDeepEqual from 'fast-deep-equal';
 import type { LocalRecord, RecordMetadata, RecordType } from '../../types/records';
 import type { Database } from './database';
 import { getTableName, listSyncedColumns, RECORD_TABLES } from './recordTables';
@@ -16,6 +17,16 @@ export function findRecords<Type extends RecordType>(
   );
 }
 
+/** Includes deleted records. */
+export async function findRecordsById<Type extends RecordType>(
+  database: Database,
+  recordType: Type,
+  ids: string[],
+): Promise<Map<string, LocalRecord<Type>>> {
+  const records = await findRecords(database, recordType, ids);
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 /** Includes a deleted record. */
 export async function findRecord<Type extends RecordType>(
   database: Database,
@@ -26,18 +37,28 @@ export async function findRecord<Type extends RecordType>(
   return records[0] ?? null;
 }
 
+function getColumnValue(recordType: RecordType, row: RecordMetadata, column: string): unknown {
+  return Reflect.get(row, column) ?? RECORD_TABLES[recordType].optionalFieldDefaults[column] ?? null;
+}
+
+export function hasEqualSyncedColumns(recordType: RecordType, row: RecordMetadata, otherRow: RecordMetadata): boolean {
+  return listSyncedColumns(recordType).every((column) =>
+    isDeepEqual(getColumnValue(recordType, row, column), getColumnValue(recordType, otherRow, column)),
+  );
+}
+
 /**
  * Stores `rows` as they are, in one statement, and keeps their device-only columns. Only the write path and the sync
  * engine call this.
  */
 export async function upsertRows(database: Database, recordType: RecordType, rows: RecordMetadata[]): Promise<void> {
   if (rows.length === 0) return;
-  const { tableName, optionalFieldDefaults } = RECORD_TABLES[recordType];
+  const tableName = getTableName(recordType);
   const columns = [...listSyncedColumns(recordType), 'syncState', 'syncError'];
   const updatedColumns = columns.filter((column) => column !== 'id');
   // Arrays are smaller than objects, and as materialized JSONB they are parsed once instead of once per column.
   const valueLists = rows.map((row) =>
-    columns.map((column) => Reflect.get(row, column) ?? optionalFieldDefaults[column]),
+    columns.map((column) => getColumnValue(recordType, row, column)),
   );
 
   await database.writeTable(

@@ -12,7 +12,9 @@ export type TableName =
   | 'transactions'
   | 'timeOff'
   | 'reportDrafts'
-  | 'syncMetadata';
+  | 'syncMetadata'
+  // Not a table: it stands for a write that changed only the sync state of rows.
+  | 'syncState';
 
 interface RecordTable {
   tableName: TableName;

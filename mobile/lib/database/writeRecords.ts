@@ -3,7 +3,7 @@
 import type { RecordFields, RecordMetadata, RecordType } from '../../types/records';
 import { computeFormChanges } from './changedFields';
 import type { Database } from './database';
-import { findRecords, upsertRows } from './recordRows';
+import { findRecordsById, upsertRows } from './recordRows';
 import { RECORD_TABLES } from './recordTables';
 import { getSyncMetadata } from './syncMetadata';
 import { applyRepair, applyUserEdit, buildNewRow } from './timestampRules';
@@ -31,15 +31,6 @@ export function getDeviceTimestamp(database: Database): string {
   return new Date(database.getDeviceTime()).toISOString();
 }
 
-async function findRowsById(
-  database: Database,
-  recordType: RecordType,
-  ids: string[],
-): Promise<Map<string, RecordMetadata>> {
-  const rows = await findRecords(database, recordType, ids);
-  return new Map(rows.map((row) => [row.id, row]));
-}
-
 function getRequiredRow(rowsById: Map<string, RecordMetadata>, recordType: RecordType, id: string): RecordMetadata {
   const row = rowsById.get(id);
   if (!row) throw new Error(`Cannot edit ${recordType} ${id}: the record does not exist`);
@@ -59,7 +50,7 @@ export function createRecords<Type extends RecordType>(
   return database.runTransaction(async (database) => {
     const timestamp = createdAt ?? (await getCurrentTimestamp(database));
     const requestedIds = records.flatMap((record) => record.id ?? []);
-    const existingRows = await findRowsById(database, recordType, requestedIds);
+    const existingRows = await findRecordsById(database, recordType, requestedIds);
 
     const rows = records.map(({ id = database.createId(), ...providedFields }) => {
       const fields = { ...RECORD_TABLES[recordType].optionalFieldDefaults, ...providedFields };
@@ -94,7 +85,7 @@ export async function editRecords<Type extends RecordType>(
   await database.runTransaction(async (database) => {
     const timestamp = await getCurrentTimestamp(database);
     const editedIds = edits.map((edit) => edit.id);
-    const existingRows = await findRowsById(database, recordType, editedIds);
+    const existingRows = await findRecordsById(database, recordType, editedIds);
 
     const rows = edits.map(({ id, changes }) => {
       const row = getRequiredRow(existingRows, recordType, id);
@@ -116,7 +107,7 @@ export function updateRecord<Type extends RecordType>(
   initialValues?: Partial<RecordFields<Type>>,
 ): Promise<void> {
   return database.runTransaction(async (database) => {
-    const storedValues = { ...getRequiredRow(await findRowsById(database, recordType, [id]), recordType, id) };
+    const storedValues = { ...getRequiredRow(await findRecordsById(database, recordType, [id]), recordType, id) };
     const changes = computeFormChanges(values, initialValues ?? storedValues, storedValues);
     if (Object.keys(changes).length === 0) return;
     const row = applyUserEdit(storedValues, changes, await getCurrentTimestamp(database));

@@ -1,7 +1,8 @@
-import { addDays, addYears, differenceInCalendarDays, format } from 'date-fns';
+import { addDays, addYears, differenceInCalendarDays, eachDayOfInterval, format } from 'date-fns';
 import { parseCalendarDate } from './dates';
 
 const UPCOMING_DAY_COUNT = 14;
+const LEAP_MONTH_DAY = '02-29';
 
 export interface Birthday {
   date: Date;
@@ -34,10 +35,11 @@ export function selectBirthdayClients<Client extends { birthDate: string | null 
   clients: Client[],
   today: Date,
 ): Client[] {
-  // Filtering on the month's text avoids parsing most of the dates.
-  const monthInfixes = [today, addDays(today, UPCOMING_DAY_COUNT)].map((date) => format(date, '-MM-'));
+  // Filtering on the text avoids parsing most of the dates.
+  const upcomingDays = eachDayOfInterval({ start: today, end: addDays(today, UPCOMING_DAY_COUNT) });
+  const candidateMonthDays = new Set([LEAP_MONTH_DAY, ...upcomingDays.map((day) => format(day, 'MM-dd'))]);
   return clients
-    .filter(({ birthDate }) => monthInfixes.some((monthInfix) => birthDate?.includes(monthInfix)))
+    .filter(({ birthDate }) => birthDate !== null && candidateMonthDays.has(birthDate.slice('yyyy-'.length)))
     .flatMap((client) => (client.birthDate ? { client, ...getNextBirthday(client.birthDate, today) } : []))
     .filter(({ remainingDayCount }) => remainingDayCount <= UPCOMING_DAY_COUNT)
     .sort((birthday, otherBirthday) => birthday.remainingDayCount - otherBirthday.remainingDayCount)

@@ -1,9 +1,12 @@
-import { addDays, format, isSameMonth, isSameYear, startOfDay, startOfWeek, type Day } from 'date-fns';
-import { getAppointmentInterval, getDaysInterval, getTimeOffInterval, hasOverlap } from './intervals';
+import { addDays, format, isSameMonth, isSameYear, startOfDay, startOfMonth, startOfWeek, subMinutes, type Day } from 'date-fns';
+import { getAppointmentInterval, getDaysInterval, getTimeOffInterval, hasOverlap, type TimeInterval } from './intervals';
+import { MAX_APPOINTMENT_DURATION_MIN } from './limits';
 import { sumAmounts } from './money';
 import type { AppointmentSummary, Schedule } from './schedule';
 
 export const DAYS_PER_WEEK = 7;
+/** Enough for any month, so that the month picker keeps its height. */
+export const WEEKS_PER_MONTH_GRID = 6;
 
 export function listDays(firstDay: Date, dayCount: number): Date[] {
   return Array.from({ length: dayCount }, (_, dayOffset) => startOfDay(addDays(firstDay, dayOffset)));
@@ -11,6 +14,11 @@ export function listDays(firstDay: Date, dayCount: number): Date[] {
 
 export function listWeekDays(day: Date, weekStartsOn: Day): Date[] {
   return listDays(startOfWeek(day, { weekStartsOn }), DAYS_PER_WEEK);
+}
+
+/** The whole weeks that the month picker shows for the month of `day`. */
+export function getMonthGridInterval(day: Date, weekStartsOn: Day): TimeInterval {
+  return getDaysInterval(startOfWeek(startOfMonth(day), { weekStartsOn }), WEEKS_PER_MONTH_GRID * DAYS_PER_WEEK);
 }
 
 /** "15 – 21 March" or "29 Mar – 4 Apr" */
@@ -42,8 +50,13 @@ export function formatCalendarHeading(options: HeadingOptions): { overline: stri
 /** The part of `schedule` that intersects `day`. An appointment that passes midnight belongs to both days. */
 export function selectDaySchedule(schedule: Schedule, day: Date): Schedule {
   const dayInterval = getDaysInterval(day);
+  // Comparing the text first avoids parsing the dates of other days.
+  const earliestStart = subMinutes(dayInterval.start, MAX_APPOINTMENT_DURATION_MIN).toISOString();
+  const dayEnd = dayInterval.end.toISOString();
   return {
-    appointments: schedule.appointments.filter((item) => hasOverlap(getAppointmentInterval(item), dayInterval)),
+    appointments: schedule.appointments
+      .filter(({ start }) => start >= earliestStart && start < dayEnd)
+      .filter((item) => hasOverlap(getAppointmentInterval(item), dayInterval)),
     timeOff: schedule.timeOff.filter((item) => hasOverlap(getTimeOffInterval(item), dayInterval)),
   };
 }

@@ -1,7 +1,8 @@
 import { isSameDay } from 'date-fns';
 import type { PracticeSettings } from '../../types/records';
+import { selectDaySchedule } from './calendarDays';
 import { parseTimeOfDay } from './dates';
-import { getAppointmentInterval, type TimeInterval } from './intervals';
+import { getAppointmentInterval } from './intervals';
 import type { AppointmentSummary } from './schedule';
 import { getMinuteOfDay, getMinuteRange, type MinuteRange } from './slots';
 import { getWorkingInterval } from './workingHours';
@@ -18,8 +19,9 @@ interface CalendarViewport {
 }
 
 /** The working hours of `day`, and the appointments that start on it. */
-function listActiveRanges(day: Date, appointmentIntervals: TimeInterval[], settings: PracticeSettings): MinuteRange[] {
-  const intervals = appointmentIntervals.filter(({ start }) => isSameDay(start, day));
+function listActiveRanges(day: Date, appointments: AppointmentSummary[], settings: PracticeSettings): MinuteRange[] {
+  const daySchedule = selectDaySchedule({ appointments, timeOff: [] }, day);
+  const intervals = daySchedule.appointments.map(getAppointmentInterval).filter(({ start }) => isSameDay(start, day));
   return intervals.concat(getWorkingInterval(settings, day) ?? []).map((interval) => getMinuteRange(interval, day));
 }
 
@@ -29,8 +31,7 @@ function listActiveRanges(day: Date, appointmentIntervals: TimeInterval[], setti
  */
 export function getRelevantMinute(viewport: CalendarViewport): number {
   const { days, visibleMinutes, appointments, settings, currentTime } = viewport;
-  const appointmentIntervals = appointments.map(getAppointmentInterval);
-  const ranges = days.flatMap((day) => listActiveRanges(day, appointmentIntervals, settings));
+  const ranges = days.flatMap((day) => listActiveRanges(day, appointments, settings));
   if (ranges.length === 0) return getMinuteOfDay(parseTimeOfDay(settings.workStart));
 
   const firstMinute = Math.min(...ranges.map(({ startMinute }) => startMinute));

@@ -38,9 +38,12 @@ function sumPayments(visits: ClientVisit[]): number {
   return sumAmounts(visits.map((visit) => visit.amountPaid));
 }
 
-export async function getClientHistory(database: Database, clientId: string, today: Date): Promise<ClientHistory> {
-  const visits = await listClientVisits(database, clientId);
-  const appointments = await database.getAll<UpcomingAppointment & Pick<Appointment, 'status'>>(
+function listUpcomingAndMissedAppointments(
+  database: Database,
+  clientId: string,
+  today: Date,
+): Promise<(UpcomingAppointment & Pick<Appointment, 'status'>)[]> {
+  return database.getAll(
     `SELECT id, start, procedureIds, status
      FROM appointments
      WHERE clientId = ?
@@ -49,6 +52,13 @@ export async function getClientHistory(database: Database, clientId: string, tod
      ORDER BY start`,
     [clientId, startOfDay(today).toISOString()],
   );
+}
+
+export async function getClientHistory(database: Database, clientId: string, today: Date): Promise<ClientHistory> {
+  const [visits, appointments] = await Promise.all([
+    listClientVisits(database, clientId),
+    listUpcomingAndMissedAppointments(database, clientId, today),
+  ]);
   return {
     visits,
     upcomingAppointments: appointments.filter(({ status }) => status === 'scheduled'),

@@ -38,7 +38,7 @@ export function listProductBatches(database: Database, productId: string): Promi
        count(DISTINCT report.clientId) AS clientCount,
        max(report.date) AS lastUsedAt
      FROM productUsages AS usage
-     JOIN visitReports AS report ON report.id = usage.reportId AND report.deletedAt IS NULL
+     JOIN visitReports AS report INDEXED BY visitReportsById ON report.id = usage.reportId AND report.deletedAt IS NULL
      WHERE usage.productId = ? AND usage.deletedAt IS NULL
      GROUP BY ${BATCH_ID_EXPRESSION}
      ORDER BY lastUsedAt DESC`,

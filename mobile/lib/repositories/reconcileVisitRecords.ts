@@ -1,7 +1,7 @@
 import type { AppointmentStatus, PaymentMethod, RecordFields } from '../../types/records';
 import { pickChangedFields } from '../database/changedFields';
 import type { Database, SqlValue } from '../database/database';
-import { findRecords } from '../database/recordRows';
+import { findRecordsById } from '../database/recordRows';
 import {
   createRecords,
   editRecords,
@@ -104,8 +104,7 @@ async function reconcileIncome(database: Database, scope: ReconcileScope): Promi
 
   const deletedAt = await getCurrentTimestamp(database);
   const mismatchedIds = mismatches.map((expected) => expected.id);
-  const incomeRows = await findRecords(database, 'transaction', mismatchedIds);
-  const incomeById = new Map(incomeRows.map((income) => [income.id, income]));
+  const incomeById = await findRecordsById(database, 'transaction', mismatchedIds);
   const edits: RecordEdit<'transaction'>[] = [];
 
   for (const expected of mismatches) {

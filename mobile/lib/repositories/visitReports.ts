@@ -38,8 +38,7 @@ function listReportUsages(database: Database, reportId: string): Promise<Product
 export async function findVisit(database: Database, reportId: string): Promise<Visit | null> {
   const report = await findRecord(database, 'visitReport', reportId);
   if (!report || report.deletedAt !== null) return null;
-  const usages = await listReportUsages(database, reportId);
-  const photos = await listReportPhotos(database, reportId);
+  const [usages, photos] = await Promise.all([listReportUsages(database, reportId), listReportPhotos(database, reportId)]);
   return { report, usages, photos };
 }
 
@@ -68,7 +67,7 @@ export async function getLastUsage(database: Database, productId: string, client
   const batchRow = await database.getFirst<{ batch: string }>(
     `SELECT usage.batch
      FROM productUsages AS usage
-     JOIN visitReports AS report ON report.id = usage.reportId
+     JOIN visitReports AS report INDEXED BY visitReportsById ON report.id = usage.reportId
      WHERE usage.productId = ? AND usage.batch IS NOT NULL AND usage.deletedAt IS NULL
      ORDER BY report.date DESC
      LIMIT 1`,

@@ -15,7 +15,7 @@ async function fetchPage(database: Database, api: AccountApi, cursor: string | n
 /** Pending and rejected rows are skipped: their push returns the merged record. */
 function storePage(database: Database, { records, cursor, hasMore, serverOffsetMs }: PulledPage): Promise<void> {
   return database.runTransaction(async (database) => {
-    await storeServerRecords(database, records, (localVersion) => localVersion.syncState === 'synced');
+    await storeServerRecords(database, records, (localRow) => localRow.syncState === 'synced');
     await updateSyncMetadata(database, { cursor, serverOffsetMs });
     if (!hasMore) await updateSyncMetadata(database, { lastSyncTime: database.getDeviceTime() });
   });

@@ -40,7 +40,7 @@ async function storeBatchResult(database: Database, result: BatchResult): Promis
     await storeServerRecords(
       database,
       records,
-      (localVersion, record) => localVersion.updatedAt === sentTimestamps.get(formatRecordKey(record)),
+      (localRow, record) => localRow.updatedAt === sentTimestamps.get(formatRecordKey(record)),
     );
     for (const { index, message } of rejectedRecords) {
       const sentRecord = batch[index];

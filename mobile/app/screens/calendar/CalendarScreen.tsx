@@ -19,10 +19,11 @@ import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { useDeviceLocale } from '../../../contexts/DeviceLocaleContext';
 import type { AppointmentPrefill } from '../../../hooks/useAppointmentForm';
 import { usePager } from '../../../hooks/usePager';
-import { useWeekSchedule } from '../../../hooks/useSchedule';
+import { useSurroundingSchedule } from '../../../hooks/useSchedule';
 import { useStartOfToday } from '../../../hooks/useStartOfToday';
 import { DAYS_PER_WEEK, formatCalendarHeading, listDays } from '../../../lib/domain/calendarDays';
 import { updatePreferences, usePreferences, type Preferences } from '../../../lib/stores/preferencesStore';
+import { TabPreloader } from '../../navigation/TabPreloader';
 
 const VIEW_LABELS = { day: 'Day', week: 'Week' };
 /** On a narrower screen, the header has no room for the longest month names. */
@@ -43,7 +44,7 @@ export function CalendarScreen(): ReactNode {
   const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
 
   const selectedDay = chosenDay ?? today;
-  const scheduleQuery = useWeekSchedule(selectedDay);
+  const scheduleQuery = useSurroundingSchedule(selectedDay);
   const weekStart = isWeekView ? startOfWeek(selectedDay, { weekStartsOn }) : null;
   const firstDay = weekStart ?? selectedDay;
   const isTodayVisible = listDays(firstDay, metrics.dayCount).some((day) => isSameDay(day, today));
@@ -131,6 +132,7 @@ export function CalendarScreen(): ReactNode {
           onClose={() => setBookingPrefill(null)}
         />
       )}
+      <TabPreloader />
     </TabScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import isDeepEqual from 'fast-deep-equal';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FinanceExportSheet } from '../../../components/finance/FinanceExportSheet';
@@ -27,19 +28,22 @@ export function FinanceScreen(): ReactNode {
   const navigation = useNavigation();
   const startOfToday = useStartOfToday();
   const today = convertToCalendarDate(startOfToday);
-  const [period, setPeriod] = useState(() => getMonthPeriod(startOfToday));
+  // Null follows the current month, also when that changes while the app stays open.
+  const [chosenPeriod, setChosenPeriod] = useState<Period | null>(null);
   const [type, setType] = useState<TransactionType>();
   const [limit, setLimit] = useState(INITIAL_ROW_LIMIT);
   const [openSheet, setOpenSheet] = useState<'period' | 'export' | null>(null);
   const [retainedIncome, setRetainedIncome] = useState<TransactionListItem | null>(null);
 
+  const currentMonth = getMonthPeriod(startOfToday);
+  const period = chosenPeriod ?? currentMonth;
   const overviewQuery = useFinanceOverview(period, today);
   const transactionsQuery = useTransactions(period, { type, limit });
   const transactions = transactionsQuery.data;
   const overview = overviewQuery.data;
 
   function changePeriod(nextPeriod: Period): void {
-    setPeriod(nextPeriod);
+    setChosenPeriod(isDeepEqual(nextPeriod, currentMonth) ? null : nextPeriod);
     setLimit(INITIAL_ROW_LIMIT);
   }
 
