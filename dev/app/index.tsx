@@ -1,5 +1,6 @@
 import '@expo/metro-runtime';
 import { App } from '@dermafolio/mobile/app/App';
+import { startApp } from '@dermafolio/mobile/app/startApp';
 import type { Adapters } from '@dermafolio/mobile/lib/adapters/adapters';
 import { nativeAdapters } from '@dermafolio/mobile/lib/adapters/native/nativeAdapters';
 import { getConfiguredApiUrl } from '@dermafolio/mobile/lib/config';
@@ -19,9 +20,10 @@ function getDevelopmentApiUrl(): string {
 
 const apiUrl = getConfiguredApiUrl() ?? getDevelopmentApiUrl();
 const adapters: Adapters = Platform.OS === 'web' ? createBrowserAdapters() : nativeAdapters;
+const runtime = startApp(apiUrl, adapters);
 
 function DevelopmentRoot(): ReactNode {
-  return <App apiUrl={apiUrl} adapters={adapters} />;
+  return <App {...runtime} />;
 }
 
 registerRootComponent(DevelopmentRoot);

@@ -1,39 +1,21 @@
-import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
-import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
-import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
-import Ionicons from '@expo/vector-icons/Ionicons';
-import { loadAsync as loadFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { AuthContext } from '../contexts/AuthContext';
-import type { Adapters } from '../lib/adapters/adapters';
-import { createAuthService } from '../lib/auth/authService';
-import { loadPreferences } from '../lib/stores/preferencesStore';
-import { configureReachabilityProbe } from '../lib/sync/syncTriggers';
+import { abandonExternalActivities } from '../lib/adapters/externalActivity';
 import { AppProviders } from './AppProviders';
 import { AuthRouter } from './AuthRouter';
+import type { AppRuntime } from './startApp';
 
-const FONTS = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, ...Ionicons.font };
-
-void SplashScreen.preventAutoHideAsync();
-
-interface AppProps {
-  apiUrl: string;
-  adapters: Adapters;
-}
-
-export function App({ apiUrl, adapters }: AppProps): ReactNode {
-  const [authService] = useState(() => createAuthService(apiUrl, adapters));
+export function App({ adapters, authService, startup }: AppRuntime): ReactNode {
   const [isLoaded, setIsLoaded] = useState(false);
 
   useEffect(() => {
-    configureReachabilityProbe(apiUrl);
-    // A font that fails to load falls back to the system's, which must not block the app.
-    void Promise.allSettled([loadFonts(FONTS), loadPreferences(), authService.restoreSession()]).then(() => {
+    abandonExternalActivities();
+    void startup.then(() => {
       setIsLoaded(true);
       SplashScreen.hide();
     });
-  }, [apiUrl, authService]);
+  }, [startup]);
 
   if (!isLoaded) return null;
   return (

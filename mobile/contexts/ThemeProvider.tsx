@@ -1,3 +1,4 @@
+import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
@@ -10,13 +11,15 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const appearance = usePreferences((preferences) => preferences.appearance);
   const systemThemeName = useColorScheme() === 'light' ? 'light' : 'dark';
   const theme = THEMES[appearance === 'system' ? systemThemeName : appearance];
+  const systemBarStyle = theme.name === 'dark' ? 'light' : 'dark';
 
   // The root view is visible during screen and keyboard transitions.
   useEffect(() => void setBackgroundColorAsync(theme.colors.background), [theme]);
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar style={theme.name === 'dark' ? 'light' : 'dark'} />
+      <StatusBar style={systemBarStyle} />
+      <NavigationBar style={systemBarStyle} />
       {children}
     </ThemeContext>
   );

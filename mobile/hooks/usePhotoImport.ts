@@ -37,6 +37,8 @@ const PICKER_FAILURE_MESSAGES: Record<PickerSource, string> = {
   gallery: 'Couldn’t open that image. Try another, or check that this phone has free space.',
 };
 
+const RESTART_MESSAGE = 'Close Dermafolio and open it again to add more photos. Your draft is saved.';
+
 const IMPORT_FAILURE_REASONS: Record<Exclude<ImportOutcome, 'imported'>, string> = {
   unreadable: 'The image couldn’t be read.',
   storageFailure: 'Check that this phone has free space.',
@@ -85,9 +87,10 @@ export function usePhotoImport(): PhotoImport {
     const { values } = await getCurrentDraft(database, request.draft);
     await setPickerTarget(database, request.draft);
     const result = await launchPicker(source, MAX_PHOTOS_PER_REPORT - values.photos.length);
-    if (result !== 'denied') startImport({ ...request, images: result });
+    if (Array.isArray(result)) startImport({ ...request, images: result });
     await clearPickerTarget(database);
     if (result === 'denied') await explainDeniedPermission(source);
+    if (result === 'requiresRestart') showErrorToast(RESTART_MESSAGE);
   }
 
   return { startImport, requestCameraAccess, importFromPicker };

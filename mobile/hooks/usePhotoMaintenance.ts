@@ -1,10 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useAdapters } from '../contexts/AdaptersContext';
 import { useSession } from '../contexts/SessionContext';
 import { cleanUpPhotoFiles } from '../lib/photos/cleanUpPhotoFiles';
+import { getDraftTarget } from '../lib/repositories/openReportDraft';
 import { clearPickerTarget } from '../lib/repositories/reportDrafts';
 import { reportSaveFailure } from '../lib/stores/toastStore';
+import { useOpenReportEditor } from './useOpenReportEditor';
 import { usePhotoImport } from './usePhotoImport';
 
 /** Keeps the directory listing out of the app's startup. */
@@ -15,7 +16,7 @@ const CLEANUP_DELAY_MS = 30_000;
  * picker's result, and later deletes the photo files that nothing needs.
  */
 export function usePhotoMaintenance(): void {
-  const navigation = useNavigation();
+  const openReportEditor = useOpenReportEditor();
   const session = useSession();
   const { photoPicker } = useAdapters();
   const { startImport } = usePhotoImport();
@@ -25,7 +26,7 @@ export function usePhotoMaintenance(): void {
     const images = await photoPicker.recoverImages();
     if (!draft || images.length === 0) return;
     startImport({ draft, images });
-    navigation.navigate('VisitReportEditor', { clientId: draft.clientId, reportId: draft.reportId });
+    openReportEditor(getDraftTarget(draft));
   });
 
   useEffect(() => {

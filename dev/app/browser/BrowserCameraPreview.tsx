@@ -7,7 +7,7 @@ export function BrowserCameraPreview({ ref, onReady }: CameraPreviewProps): Reac
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const result = await browserPhotoPicker.takePhoto();
-      return result === 'denied' ? [] : result;
+      return Array.isArray(result) ? result : [];
     },
   }));
   useEffect(() => onReady(), [onReady]);

@@ -22,6 +22,6 @@ export const browserPhotoPicker: PhotoPicker = {
 
   async pickFromGallery(maxCount) {
     const result = await nativePhotoPicker.pickFromGallery(maxCount);
-    return result === 'denied' ? result : Promise.all(result.map(addExifDate));
+    return Array.isArray(result) ? Promise.all(result.map(addExifDate)) : result;
   },
 };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppointmentActions } from '../../hooks/useAppointmentActions';
 import { useAsyncHandler } from '../../hooks/useAsyncHandler';
+import { useOpenReportEditor } from '../../hooks/useOpenReportEditor';
 import { useHasReportDraft } from '../../hooks/useReportDrafts';
 import type { Appointment } from '../../types/records';
 import { Button } from '../ui/Button';
@@ -9,6 +10,7 @@ import { Button } from '../ui/Button';
 export function AppointmentMainAction({ appointment }: { appointment: Appointment }): ReactNode {
   const { id, clientId, status } = appointment;
   const navigation = useNavigation();
+  const openReportEditor = useOpenReportEditor();
   const hasReportDraft = useHasReportDraft(id);
   const [rebookAppointment] = useAsyncHandler(useAppointmentActions().rebookAppointment);
 
@@ -18,7 +20,7 @@ export function AppointmentMainAction({ appointment }: { appointment: Appointmen
         <Button
           label={hasReportDraft ? 'Continue report' : 'Start visit report'}
           icon="document-text-outline"
-          onPress={() => navigation.navigate('VisitReportEditor', { clientId, appointmentId: id })}
+          onPress={() => openReportEditor({ clientId, appointmentId: id })}
         />
       );
     case 'completed':

@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDeviceLocale } from '../../contexts/DeviceLocaleContext';
 import { useSchedule } from '../../hooks/useSchedule';
-import { DAYS_PER_WEEK, getMonthGridInterval, listDays, summarizeDay, WEEKS_PER_MONTH_GRID } from '../../lib/domain/calendarDays';
+import {
+  DAYS_PER_WEEK,
+  getMonthGridInterval,
+  listDays,
+  summarizeDay,
+  WEEKS_PER_MONTH_GRID,
+} from '../../lib/domain/calendarDays';
 import { spacing } from '../../lib/theme/tokens';
 import { Text } from '../ui/Text';
 import { DayButton } from './DayButton';

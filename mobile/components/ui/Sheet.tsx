@@ -32,6 +32,8 @@ interface SheetProps {
 }
 
 const FULL_SNAP_POINTS = ['100%'];
+/** Without it, the sheet's pan also activates on a horizontal swipe and cancels the gestures of its content. */
+const PAN_ACTIVATION_OFFSET: [number, number] = [-10, 10];
 const ANIMATION_CONFIG = { duration: ANIMATION_DURATION_MS, easing: Easing.out(Easing.cubic) };
 
 /** Its children render in a portal at the navigation root, outside the contexts of the screen that owns the sheet. */
@@ -96,6 +98,7 @@ export function Sheet({
         snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
         enableDynamicSizing={size === 'content'}
         enablePanDownToClose={!hasUnsavedChanges}
+        activeOffsetY={PAN_ACTIVATION_OFFSET}
         keyboardBehavior="interactive"
         keyboardBlurBehavior="restore"
         android_keyboardInputMode="adjustPan"

@@ -26,13 +26,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        styles[variant],
-        colorStyles[color],
-        isTabular && styles.tabular,
-        isCentered && styles.centered,
-        style,
-      ]}
+      style={[styles[variant], colorStyles[color], isTabular && styles.tabular, isCentered && styles.centered, style]}
       {...props}
     />
   );

@@ -1,8 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useOpenReportEditor } from '../../hooks/useOpenReportEditor';
 import { useClientDrafts } from '../../hooks/useReportDrafts';
 import { formatWeekdayDate } from '../../lib/domain/dates';
 import { formatCount, joinDetails } from '../../lib/domain/labels';
+import { getDraftTarget } from '../../lib/repositories/openReportDraft';
 import { IconTile } from '../ui/IconTile';
 import { Row } from '../ui/Row';
 import { RowGroup } from '../ui/RowGroup';
@@ -10,7 +11,7 @@ import { SectionHeader } from '../ui/SectionHeader';
 
 /** A section with the client's unfinished reports, or nothing without any. */
 export function ReportDraftList({ clientId }: { clientId: string }): ReactNode {
-  const navigation = useNavigation();
+  const openReportEditor = useOpenReportEditor();
   const { data: drafts = [] } = useClientDrafts(clientId);
   if (drafts.length === 0) return null;
 
@@ -18,17 +19,17 @@ export function ReportDraftList({ clientId }: { clientId: string }): ReactNode {
     <>
       <SectionHeader title="Unfinished" />
       <RowGroup>
-        {drafts.map(({ reportId, isNewReport, values }) => (
+        {drafts.map((draft) => (
           <Row
-            key={reportId}
+            key={draft.reportId}
             leading={<IconTile icon="create-outline" color="accent" />}
-            title={isNewReport ? 'Continue report' : 'Continue editing'}
+            title={draft.isNewReport ? 'Continue report' : 'Continue editing'}
             subtitle={joinDetails(
-              formatWeekdayDate(new Date(values.date)),
-              values.photos.length > 0 && formatCount(values.photos.length, 'photo'),
+              formatWeekdayDate(new Date(draft.values.date)),
+              draft.values.photos.length > 0 && formatCount(draft.values.photos.length, 'photo'),
             )}
             hasChevron
-            onPress={() => navigation.navigate('VisitReportEditor', { clientId, reportId })}
+            onPress={() => openReportEditor(getDraftTarget(draft))}
           />
         ))}
       </RowGroup>

@@ -13,7 +13,7 @@ import type { Sharing } from './sharing';
 import type { TokenStorage } from './tokenStorage';
 import type { ViewCapture } from './viewCapture';
 
-/** The device capabilities that an entry point passes to `App`. */
+/** The device capabilities that an entry point passes to `startApp`. */
 export interface Adapters {
   databaseFiles: DatabaseFiles;
   tokenStorage: TokenStorage;

@@ -12,8 +12,8 @@ export interface EncodedPhoto {
   height: number;
 }
 
-/** The list is empty when the user cancels. */
-export type PickerResult = PickedImage[] | 'denied';
+/** The list is empty when the user cancels. After `requiresRestart`, no picker opens until the process restarts. */
+export type PickerResult = PickedImage[] | 'denied' | 'requiresRestart';
 
 export interface PhotoPicker {
   /** Prompts if the system still allows it, and resolves with whether access is granted. */

@@ -57,9 +57,7 @@ export async function upsertRows(database: Database, recordType: RecordType, row
   const columns = [...listSyncedColumns(recordType), 'syncState', 'syncError'];
   const updatedColumns = columns.filter((column) => column !== 'id');
   // Arrays are smaller than objects, and as materialized JSONB they are parsed once instead of once per column.
-  const valueLists = rows.map((row) =>
-    columns.map((column) => getColumnValue(recordType, row, column)),
-  );
+  const valueLists = rows.map((row) => columns.map((column) => getColumnValue(recordType, row, column)));
 
   await database.writeTable(
     tableName,

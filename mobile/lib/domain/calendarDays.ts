@@ -1,5 +1,21 @@
-import { addDays, format, isSameMonth, isSameYear, startOfDay, startOfMonth, startOfWeek, subMinutes, type Day } from 'date-fns';
-import { getAppointmentInterval, getDaysInterval, getTimeOffInterval, hasOverlap, type TimeInterval } from './intervals';
+import {
+  addDays,
+  format,
+  isSameMonth,
+  isSameYear,
+  startOfDay,
+  startOfMonth,
+  startOfWeek,
+  subMinutes,
+  type Day,
+} from 'date-fns';
+import {
+  getAppointmentInterval,
+  getDaysInterval,
+  getTimeOffInterval,
+  hasOverlap,
+  type TimeInterval,
+} from './intervals';
 import { MAX_APPOINTMENT_DURATION_MIN } from './limits';
 import { sumAmounts } from './money';
 import type { AppointmentSummary, Schedule } from './schedule';

@@ -6,6 +6,7 @@ import { createRecord, createRecords, editRecords, getCurrentTimestamp, updateRe
 import { canChangeStatus } from '../domain/appointmentStatus';
 import { listOccurrenceStarts, type Booking } from '../domain/booking';
 import { getMinuteOfDay } from '../domain/slots';
+import { findDraft, storeDraft } from './reportDrafts';
 
 async function findOrCreateClientId(database: Database, client: Booking['client']): Promise<string> {
   if ('id' in client) return client.id;
@@ -39,6 +40,11 @@ function isSameWallClockTime(date: Date, otherDate: Date): boolean {
   return isSameDay(date, otherDate) && getMinuteOfDay(date) === getMinuteOfDay(otherDate);
 }
 
+async function reassignReportDraft(database: Database, appointmentId: string, clientId: string): Promise<void> {
+  const draft = await findDraft(database, appointmentId);
+  if (draft?.isNewReport) await storeDraft(database, { ...draft, clientId });
+}
+
 /** `appointment` is the record as it was when the form opened. */
 export function updateBooking(database: Database, appointment: Appointment, booking: Booking): Promise<void> {
   const { client, start, procedureIds, durationMin, price, note } = booking;
@@ -47,6 +53,7 @@ export function updateBooking(database: Database, appointment: Appointment, book
     const remindedAt = clientId === appointment.clientId ? appointment.remindedAt : null;
     const values = { clientId, procedureIds, durationMin, price, note, remindedAt };
     await updateRecord(database, 'appointment', appointment.id, values, appointment);
+    if (clientId !== appointment.clientId) await reassignReportDraft(database, appointment.id, clientId);
     if (!isSameWallClockTime(start, new Date(appointment.start))) {
       await rescheduleAppointment(database, appointment.id, start);
     }

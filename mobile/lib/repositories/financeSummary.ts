@@ -124,7 +124,8 @@ export async function getProfitChange(database: Database, period: Period, today:
   const comparison = getPeriodComparison(period, today);
   if (!comparison) return null;
 
-  const getProfit = async (period: Period): Promise<number> => computeTotals(await listSubtotals(database, period)).profit;
+  const getProfit = async (period: Period): Promise<number> =>
+    computeTotals(await listSubtotals(database, period)).profit;
   const [profit, previousProfit] = await Promise.all([getProfit(comparison.current), getProfit(comparison.previous)]);
   const percentage = computePercentageChange(profit, previousProfit);
   return percentage === null ? null : { percentage, previousPeriod: comparison.previous };

@@ -15,10 +15,26 @@ export interface ReportTarget {
   reportId?: string;
 }
 
+/** Equal for the targets that open the same draft. */
+export function getTargetId({ clientId, appointmentId, reportId }: ReportTarget): string {
+  return reportId ?? appointmentId ?? clientId;
+}
+
+/** A walk-in draft keeps the target that began it, which had no `reportId` yet. */
+export function getDraftTarget(draft: ReportDraft): ReportTarget {
+  const { clientId, reportId } = draft;
+  return isWalkInDraft(draft) ? { clientId } : { clientId, reportId };
+}
+
+function isWalkInDraft({ isNewReport, appointmentId }: ReportDraft): boolean {
+  return isNewReport && appointmentId === null;
+}
+
 const UNCHANGED_STATE = { amountText: null, isAwaitingPicker: false };
 
-async function buildNewDraft(database: Database, clientId: string, reportId: string): Promise<ReportDraft> {
+async function buildNewDraft(database: Database, walkInClientId: string, reportId: string): Promise<ReportDraft> {
   const appointment = await findRecord(database, 'appointment', reportId);
+  const clientId = appointment?.clientId ?? walkInClientId;
   const date = appointment?.start ?? getDeviceTimestamp(database);
   const procedureIds = appointment?.procedureIds ?? [];
   const procedureCatalog = await getProcedureCatalog(database);
@@ -56,20 +72,22 @@ async function rebaseDraft(database: Database, draft: ReportDraft, initialValues
   return rebasedDraft;
 }
 
-/** The appointment may have been moved or edited since the draft began. No product of the draft is added again. */
-async function getCurrentPrefill(database: Database, draft: ReportDraft): Promise<ReportValues> {
-  const { values } = await buildNewDraft(database, draft.clientId, draft.reportId);
+/**
+ * The appointment may have been moved, edited or given to another client since the draft began. No product of the draft
+ * is added again.
+ */
+async function rebaseOnAppointment(database: Database, draft: ReportDraft): Promise<ReportDraft> {
+  const { clientId, values } = await buildNewDraft(database, draft.clientId, draft.reportId);
   const usages = values.usages.flatMap((usage) => {
     const hasSameProduct = ({ productId }: DraftUsage): boolean => productId === usage.productId;
     return draft.initialValues.usages.find(hasSameProduct) ?? (draft.values.usages.some(hasSameProduct) ? [] : usage);
   });
-  return { ...values, usages };
+  return rebaseDraft(database, { ...draft, clientId }, { ...values, usages });
 }
 
 async function getWalkInReportId(database: Database, clientId: string): Promise<string> {
   const drafts = await listClientDrafts(database, clientId);
-  const unfinishedDraft = drafts.find(({ isNewReport, appointmentId }) => isNewReport && appointmentId === null);
-  return unfinishedDraft?.reportId ?? database.createId();
+  return drafts.find(isWalkInDraft)?.reportId ?? database.createId();
 }
 
 /** Resumes the stored draft of `target`, or builds one, which is not stored until it has a change. */
@@ -82,6 +100,6 @@ export function openReportDraft(database: Database, target: ReportTarget): Promi
     if (!draft) return visit ? buildEditDraft(visit) : buildNewDraft(database, target.clientId, reportId);
     if (visit) return rebaseDraft(database, { ...draft, isNewReport: false }, extractReportValues(visit));
     const isPrefilled = draft.isNewReport && draft.appointmentId !== null;
-    return isPrefilled ? rebaseDraft(database, draft, await getCurrentPrefill(database, draft)) : draft;
+    return isPrefilled ? rebaseOnAppointment(database, draft) : draft;
   });
 }

@@ -56,7 +56,10 @@ function listTimeOff(database: Database, { start, end }: TimeInterval): Promise<
 }
 
 export async function getSchedule(database: Database, interval: TimeInterval): Promise<Schedule> {
-  const [appointments, timeOff] = await Promise.all([listAppointments(database, interval), listTimeOff(database, interval)]);
+  const [appointments, timeOff] = await Promise.all([
+    listAppointments(database, interval),
+    listTimeOff(database, interval),
+  ]);
   return { appointments, timeOff };
 }
 

@@ -11,6 +11,7 @@ import { StackHeader } from '../../../components/ui/StackHeader';
 import { VirtualList } from '../../../components/ui/VirtualList';
 import { useProcedureCatalog } from '../../../hooks/useCatalog';
 import { useClientHistory } from '../../../hooks/useClientHistory';
+import { useOpenReportEditor } from '../../../hooks/useOpenReportEditor';
 import { useClientPhotos } from '../../../hooks/usePhotos';
 import { useRecord } from '../../../hooks/useRecords';
 import { useScrollReset } from '../../../hooks/useScrollReset';
@@ -29,6 +30,7 @@ export function ClientCardScreen({ route, navigation }: ScreenProps<'ClientCard'
   const proceduresQuery = useProcedureCatalog();
   const [isExportSheetOpen, setIsExportSheetOpen] = useState(false);
   const pullToRefresh = usePullToRefresh();
+  const openReportEditor = useOpenReportEditor();
   const listRef = useScrollReset<ClientVisit>(`${clientId} ${savedReportId}`);
 
   const client = clientQuery.data;
@@ -37,7 +39,7 @@ export function ClientCardScreen({ route, navigation }: ScreenProps<'ClientCard'
   const history = historyQuery.data;
   const procedures = proceduresQuery.data;
   const photosByReportId = photosQuery.data && groupPhotosByReport(photosQuery.data);
-  const addReport = (): void => navigation.navigate('VisitReportEditor', { clientId });
+  const addReport = (): void => openReportEditor({ clientId });
 
   return (
     <Screen>

@@ -14,6 +14,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { ScrollContent } from '../../../components/ui/ScrollContent';
 import { SegmentedControl } from '../../../components/ui/SegmentedControl';
 import { StackHeader } from '../../../components/ui/StackHeader';
+import { useOpenReportEditor } from '../../../hooks/useOpenReportEditor';
 import { useClientPhotos } from '../../../hooks/usePhotos';
 import {
   findPair,
@@ -34,6 +35,7 @@ const MODE_LABELS = { slider: 'Slider', sideBySide: 'Side by side' };
 export function PhotoComparisonScreen({ navigation, route }: ScreenProps<'PhotoComparison'>): ReactNode {
   const { clientId } = route.params;
   const photosQuery = useClientPhotos(clientId);
+  const openReportEditor = useOpenReportEditor();
   const [mode, setMode] = useState<keyof typeof MODE_LABELS>('slider');
   /** Null selects all zones. */
   const [zone, setZone] = useState<string | null>(null);
@@ -67,7 +69,7 @@ export function PhotoComparisonScreen({ navigation, route }: ScreenProps<'PhotoC
             action={{
               label: 'Add photos',
               icon: 'camera-outline',
-              onPress: () => navigation.navigate('VisitReportEditor', { clientId, reportId: photos[0]?.reportId }),
+              onPress: () => openReportEditor({ clientId, reportId: photos[0]?.reportId }),
             }}
           />
         ) : (

@@ -11,14 +11,15 @@ import { useOpenedDraft } from '../../../hooks/useReportDrafts';
 import type { ScreenProps } from '../../navigation/stack';
 
 export function VisitReportEditorScreen({ navigation, route }: ScreenProps<'VisitReportEditor'>): ReactNode {
-  const { clientId } = route.params;
-  const clientQuery = useRecord('client', clientId);
   const draftQuery = useOpenedDraft(route.params);
+  const draft = draftQuery.data;
+  // They differ when sync has given the draft's appointment to another client.
+  const { clientId } = draft ?? route.params;
+  const clientQuery = useRecord('client', clientId);
   const photosQuery = useClientPhotos(clientId);
   const proceduresQuery = useProcedureCatalog();
   const productsQuery = useProductCatalog();
   const client = clientQuery.data;
-  const draft = draftQuery.data;
 
   if (!client) return <UnavailableRecordScreen noun="client" query={clientQuery} />;
   if (!draft || !photosQuery.data || !proceduresQuery.data || !productsQuery.data) {

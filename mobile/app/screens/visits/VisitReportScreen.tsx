@@ -16,6 +16,7 @@ import { VisitHeader } from '../../../components/visits/VisitHeader';
 import { useFormatters } from '../../../contexts/SettingsContext';
 import { useAsyncHandler } from '../../../hooks/useAsyncHandler';
 import { useProcedureCatalog, useProductCatalog } from '../../../hooks/useCatalog';
+import { useOpenReportEditor } from '../../../hooks/useOpenReportEditor';
 import { useDeleteWithUndo, useRecord } from '../../../hooks/useRecords';
 import { useHasReportDraft } from '../../../hooks/useReportDrafts';
 import { useVisit } from '../../../hooks/useVisitReports';
@@ -25,6 +26,7 @@ import type { ScreenProps } from '../../navigation/stack';
 
 export function VisitReportScreen({ navigation, route }: ScreenProps<'VisitReport'>): ReactNode {
   const { reportId } = route.params;
+  const openReportEditor = useOpenReportEditor();
   const { formatMoney } = useFormatters();
   const reportQuery = useRecord('visitReport', reportId);
   const visitQuery = useVisit(reportId);
@@ -51,7 +53,7 @@ export function VisitReportScreen({ navigation, route }: ScreenProps<'VisitRepor
 
   const { report, photos } = visit;
   const { clientId } = report;
-  const openEditor = (): void => navigation.navigate('VisitReportEditor', { clientId, reportId });
+  const openEditor = (): void => openReportEditor({ clientId, reportId });
   return (
     <Screen>
       <StackHeader title="Visit report">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { PhotoPair } from '../../../lib/domain/comparison';
 import type { ReportDraft } from '../../../lib/domain/reportDraft';
-import type { ReportTarget } from '../../../lib/repositories/openReportDraft';
+import { getTargetId, type ReportTarget } from '../../../lib/repositories/openReportDraft';
 import { Stack } from '../../navigation/stack';
 import { ComparisonShareScreen } from './ComparisonShareScreen';
 import { FramingCameraScreen } from './FramingCameraScreen';
@@ -26,7 +26,11 @@ const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
 export const visitRoutes: ReactNode = (
   <>
     <Stack.Screen name="VisitReport" component={VisitReportScreen} />
-    <Stack.Screen name="VisitReportEditor" component={VisitReportEditorScreen} />
+    <Stack.Screen
+      name="VisitReportEditor"
+      component={VisitReportEditorScreen}
+      getId={({ params }) => getTargetId(params)}
+    />
     <Stack.Screen name="FramingCamera" component={FramingCameraScreen} />
     <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={EDGE_SWIPE_OPTIONS} />
     <Stack.Screen name="PhotoComparison" component={PhotoComparisonScreen} options={EDGE_SWIPE_OPTIONS} />

@@ -15,12 +15,14 @@ export const nativeDeviceAuthentication: DeviceAuthentication = {
     return result.success;
   },
 
-  setAppSwitcherProtection(isEnabled) {
+  async setAppSwitcherProtection(isEnabled) {
     if (Platform.OS === 'ios') {
       return isEnabled
         ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
         : ScreenCapture.disableAppSwitcherProtectionAsync();
     }
-    return isEnabled ? ScreenCapture.preventScreenCaptureAsync() : ScreenCapture.allowScreenCaptureAsync();
+    // The library ignores a repeated request, although the window of a recreated Activity has lost the flag.
+    await ScreenCapture.allowScreenCaptureAsync();
+    if (isEnabled) await ScreenCapture.preventScreenCaptureAsync();
   },
 };

@@ -7,6 +7,9 @@ import { encodePhoto } from './encodePhoto';
 /** Full quality, because `encodePhoto` compresses afterwards. */
 const PICKER_OPTIONS: ImagePicker.ImagePickerOptions = { mediaTypes: ['images'], exif: true, quality: 1 };
 
+/** A launch never settles when Android destroys the app's Activity, and the library then cancels every later one. */
+let unsettledLaunchCount = 0;
+
 function listImages({ assets }: ImagePicker.ImagePickerResult): PickedImage[] {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, takenAt: parseExifDate(exif?.DateTimeOriginal) }));
 }
@@ -24,11 +27,15 @@ async function recoverImages(): Promise<PickedImage[]> {
 async function runPicker(launchPicker: () => Promise<ImagePicker.ImagePickerResult>): Promise<PickerResult> {
   // Discards a result that arrived too late for the last recovery: the next one would assign it to this report.
   await recoverImages();
+  unsettledLaunchCount += 1;
   try {
-    return listImages(await runExternalActivity(launchPicker));
+    const result = await runExternalActivity(launchPicker);
+    return result.canceled && unsettledLaunchCount > 1 ? 'requiresRestart' : listImages(result);
   } catch (error) {
     if (isPermissionError(error)) return 'denied';
     throw error;
+  } finally {
+    unsettledLaunchCount -= 1;
   }
 }
 
