@@ -1,4 +1,3 @@
-import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -32,7 +31,6 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(
     cors({ origin: dependencies.corsOrigins, exposedHeaders: ['Retry-After'], maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
   );
-  app.use(compression());
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
