@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { AppointmentForm } from '../../hooks/useAppointmentForm';
 import { DuplicateClientNotice } from '../clients/DuplicateClientNotice';
-import { FormTextField } from '../ui/FormTextField';
+import { NameAndPhoneFields } from '../clients/NameAndPhoneFields';
 import { SectionHeader } from '../ui/SectionHeader';
 
 interface NewClientFieldsProps {
@@ -13,32 +13,16 @@ interface NewClientFieldsProps {
 }
 
 export function NewClientFields({ form, onSelectClient, onCancel }: NewClientFieldsProps): ReactNode {
-  const { control } = form;
-  const [name, phone] = useWatch({ control, name: ['client.name', 'client.phone'] });
+  const [name, phone] = useWatch({ control: form.control, name: ['client.name', 'client.phone'] });
   return (
     <>
       <SectionHeader title="New client" action={{ label: 'Choose existing', onPress: onCancel }} />
-      <FormTextField
-        control={control}
-        name="client.name"
-        label="Client name"
-        icon="person-outline"
+      <NameAndPhoneFields
+        form={form}
+        namePath="client.name"
+        phonePath="client.phone"
+        nameLabel="Client name"
         autoFocus={name === ''}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('client.phone')}
-      />
-      <FormTextField
-        control={control}
-        name="client.phone"
-        label="Phone"
-        icon="call-outline"
-        placeholder="Optional"
-        inputMode="tel"
-        autoComplete="off"
       />
       <DuplicateClientNotice name={name} phone={phone} actionLabel="Choose" onSelect={onSelectClient} />
     </>

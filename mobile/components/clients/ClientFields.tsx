@@ -7,6 +7,7 @@ import { FormTextField } from '../ui/FormTextField';
 import { SectionHeader } from '../ui/SectionHeader';
 import { SelectField } from '../ui/SelectField';
 import { BirthDateField } from './BirthDateField';
+import { NameAndPhoneFields } from './NameAndPhoneFields';
 
 const SKIN_TYPE_OPTIONS = { unset: 'Not set', ...SKIN_TYPE_LABELS };
 
@@ -20,27 +21,7 @@ export function ClientFields({ form, duplicateNotice }: ClientFieldsProps): Reac
   const { control } = form;
   return (
     <>
-      <FormTextField
-        control={control}
-        name="name"
-        label="Name"
-        icon="person-outline"
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('phone')}
-      />
-      <FormTextField
-        control={control}
-        name="phone"
-        label="Phone"
-        icon="call-outline"
-        placeholder="Optional"
-        inputMode="tel"
-        autoComplete="off"
-      />
+      <NameAndPhoneFields form={form} namePath="name" phonePath="phone" nameLabel="Name" />
       {duplicateNotice}
       <FormControl control={control} name="birthDate">
         {(field) => <BirthDateField {...field} />}
