@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 import { convertToCalendarDate } from '../../lib/domain/dates';
 import { buildIncomeBars } from '../../lib/domain/incomeChart';
-import { createMoneyFormatters } from '../../lib/domain/money';
+import { createMoneyFormatters } from '../../lib/domain/moneyFormatters';
 import { buildFinanceCsv } from '../../lib/export/financeCsv';
 import { buildFinanceDocument } from '../../lib/export/financeDocument';
 import { deleteRecords } from '../../lib/repositories/deletion';

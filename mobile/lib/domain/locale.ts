@@ -1,14 +1,9 @@
 import { format, type Day } from 'date-fns';
 import type { ProductUnit } from '../../types/records';
 import { parseTimeOfDay } from './dates';
+import { formatAmountInput, formatDecimalInput, type DecimalSeparator } from './decimalText';
 import { formatUnit } from './labels';
-import {
-  createMoneyFormatters,
-  formatAmountInput,
-  formatDecimalInput,
-  type DecimalSeparator,
-  type MoneyFormatters,
-} from './money';
+import { createMoneyFormatters, type MoneyFormatters } from './moneyFormatters';
 
 export interface DeviceLocale {
   languageTag: string;

@@ -4,9 +4,9 @@ import { STATUS_LABELS } from '../domain/appointmentStatus';
 import { buildCatalog, findActiveItems, formatItemName, formatItemNames } from '../domain/catalog';
 import { SKIN_TYPE_LABELS } from '../domain/clientLabels';
 import { sortByName } from '../domain/collation';
+import { formatDecimalInput, type DecimalSeparator } from '../domain/decimalText';
 import { TRANSACTION_TYPE_LABELS } from '../domain/finance';
 import { PAYMENT_METHOD_LABELS, PHOTO_KIND_LABELS } from '../domain/labels';
-import { formatDecimalInput, type DecimalSeparator } from '../domain/money';
 import { createClientNameLookup, type ArchiveRecords } from './archivePhotos';
 import { formatCsv, type CsvValue } from './csv';
 

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { formatDecimalInput, type DecimalSeparator } from '../domain/money';
+import { formatDecimalInput, type DecimalSeparator } from '../domain/decimalText';
 
 export type CsvValue = string | number | null;
 

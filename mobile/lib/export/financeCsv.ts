@@ -1,6 +1,6 @@
+import type { DecimalSeparator } from '../domain/decimalText';
 import { TRANSACTION_TYPE_LABELS, type TransactionListItem } from '../domain/finance';
 import { PAYMENT_METHOD_LABELS } from '../domain/labels';
-import type { DecimalSeparator } from '../domain/money';
 import { formatCsv } from './csv';
 
 const HEADER = ['Date', 'Type', 'Category', 'Client', 'Note', 'Method', 'Income', 'Expense', 'Currency'];

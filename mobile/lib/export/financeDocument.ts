@@ -1,7 +1,7 @@
 import { formatFullDate, parseCalendarDate } from '../domain/dates';
 import { getSignedAmount, type BreakdownEntry, type FinanceSummary, type TransactionListItem } from '../domain/finance';
 import { formatCount, joinDetails, PAYMENT_METHOD_LABELS } from '../domain/labels';
-import type { MoneyFormatters } from '../domain/money';
+import type { MoneyFormatters } from '../domain/moneyFormatters';
 import { formatPeriod, parsePeriod } from '../domain/period';
 import { html, type Html } from './html';
 import { buildPrintDocument } from './printDocument';

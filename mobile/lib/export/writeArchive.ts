@@ -1,8 +1,8 @@
 import { processInChunks, yieldToEventLoop } from '../../utils/chunks';
 import type { Session } from '../auth/authService';
 import { getTableName, RECORD_TYPES } from '../database/recordTables';
+import type { DecimalSeparator } from '../domain/decimalText';
 import { joinDetails } from '../domain/labels';
-import type { DecimalSeparator } from '../domain/money';
 import { describePhoto } from '../domain/photos';
 import { findPhotoSource, getPracticeRecords } from '../repositories/exports';
 import { assignPhotoPaths, createClientNameLookup, type ArchiveRecords } from './archivePhotos';

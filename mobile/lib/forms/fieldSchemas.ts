@@ -1,10 +1,10 @@
 // The rules and messages of the inputs that several forms share. Each schema takes the input's text.
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
+import { hasValidPrecision, parseDecimal } from '../domain/decimalText';
 import { formatCount } from '../domain/labels';
 import { AMOUNT_UPPER_BOUND, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from '../domain/limits';
 import { getDecimalSeparator } from '../domain/locale';
-import { hasValidPrecision, parseDecimal } from '../domain/money';
 
 export const TIME_RANGE_ERROR = 'Choose a time after the start';
 

@@ -1,6 +1,6 @@
 import { codes as listCurrencyCodes } from 'currency-codes';
+import { parseDecimal, type DecimalSeparator } from '../domain/decimalText';
 import { AMOUNT_UPPER_BOUND } from '../domain/limits';
-import { parseDecimal, type DecimalSeparator } from '../domain/money';
 import { buildExcerpt, isMissingValue, isScientificNotation } from './cellText';
 import { ImportError } from './importError';
 

@@ -1,4 +1,4 @@
-import type { DecimalSeparator } from '../domain/money';
+import type { DecimalSeparator } from '../domain/decimalText';
 import { normalizeText } from '../domain/search';
 import { parseAmount } from './amounts';
 import { buildExcerpt, isMissingValue, parseName, parseText } from './cellText';

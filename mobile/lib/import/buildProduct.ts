@@ -1,5 +1,5 @@
 import type { ProductUnit } from '../../types/records';
-import type { DecimalSeparator } from '../domain/money';
+import type { DecimalSeparator } from '../domain/decimalText';
 import { parseAmount } from './amounts';
 import { buildExcerpt, isMissingValue, parseLabel, parseName, parseText } from './cellText';
 import type { RecordResult } from './importTypes';

@@ -1,5 +1,5 @@
 import { formatFullDate, parseCalendarDate } from '../domain/dates';
-import type { DecimalSeparator } from '../domain/money';
+import type { DecimalSeparator } from '../domain/decimalText';
 import { detectDecimalSeparator, parseAmountText } from './amounts';
 import { detectDateOrder, parseBirthday, type DateOrder } from './birthDates';
 import type { FormatQuestion, ImportOptions, TableRow } from './importTypes';

@@ -1,6 +1,6 @@
 import type { RecordFields } from '../../types/records';
 import type { ContactDetails } from '../adapters/contacts';
-import type { DecimalSeparator } from '../domain/money';
+import type { DecimalSeparator } from '../domain/decimalText';
 import type { DateOrder } from './birthDates';
 import type { ColumnRole } from './columnRoles';
 
