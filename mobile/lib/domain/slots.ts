@@ -1,14 +1,10 @@
 // Positions within a day are wall-clock minutes since midnight, so a clock change shifts neither slots nor blocks.
-import { addDays, max, set } from 'date-fns';
+import { set } from 'date-fns';
 import type { PracticeSettings } from '../../types/records';
-import { selectDaySchedule } from './calendarDays';
-import { findConflicts } from './conflicts';
-import { getAppointmentInterval, getDaysInterval, type TimeInterval } from './intervals';
-import type { Schedule } from './schedule';
+import { getDaysInterval, type TimeInterval } from './intervals';
 import { getWorkingInterval } from './workingHours';
 
 export const MINUTES_PER_DAY = 1440;
-export const FREE_TIME_SEARCH_DAY_COUNT = 56;
 
 export interface MinuteRange {
   startMinute: number;
@@ -56,43 +52,8 @@ export function listSlotMinutes(
   return Array.from({ length: slotCount }, (_, index) => startMinute + index * spacingMinutes);
 }
 
-function roundUpToSlot(date: Date, settings: PracticeSettings): Date {
+export function roundUpToSlot(date: Date, settings: PracticeSettings): Date {
   const firstSlotMinute = getFirstSlotMinute(settings, date);
   const slotIndex = Math.ceil((getMinuteOfDay(date) - firstSlotMinute) / settings.slotMinutes);
   return setMinuteOfDay(date, firstSlotMinute + slotIndex * settings.slotMinutes);
-}
-
-interface FreeTimeSearch {
-  earliestStart: Date;
-  durationMin: number;
-  schedule: Schedule;
-  settings: PracticeSettings;
-}
-
-function findFreeStartOnDay(
-  day: Date,
-  { earliestStart, durationMin, schedule, settings }: FreeTimeSearch,
-): Date | null {
-  const workingInterval = getWorkingInterval(settings, day);
-  if (!workingInterval) return null;
-
-  const daySchedule = selectDaySchedule(schedule, day);
-  let start = roundUpToSlot(max([workingInterval.start, earliestStart]), settings);
-  while (start < workingInterval.end) {
-    const conflicts = findConflicts(getAppointmentInterval({ start, durationMin }), daySchedule, settings);
-    if (conflicts.length === 0) return start;
-    const conflictEnd = max(conflicts.map(({ interval }) => interval.end));
-    // Rounding drops seconds and resolves a repeated hour to its first occurrence; neither may move the search back.
-    start = max([conflictEnd, roundUpToSlot(conflictEnd, settings)]);
-  }
-  return null;
-}
-
-/** The first slot that fits without a conflict, or the first slot from `earliestStart` when none does. */
-export function findNextFreeStart(search: FreeTimeSearch): Date {
-  for (let dayOffset = 0; dayOffset < FREE_TIME_SEARCH_DAY_COUNT; dayOffset += 1) {
-    const start = findFreeStartOnDay(addDays(search.earliestStart, dayOffset), search);
-    if (start) return start;
-  }
-  return roundUpToSlot(search.earliestStart, search.settings);
 }
