@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { useImportPlan, type LoadedSource } from '../../hooks/useImport';
+import { useImportPlan } from '../../hooks/useImport';
+import type { LoadedSource } from '../../hooks/useImportSource';
 import { formatCount } from '../../lib/domain/labels';
 import { isFieldRole } from '../../lib/import/columnRoles';
 import { listChosenRecords, type RowChoices } from '../../lib/import/importPlan';

@@ -11,7 +11,7 @@ import { StackHeader } from '../../../components/ui/StackHeader';
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useAsyncHandler } from '../../../hooks/useAsyncHandler';
 import { useDeviceContacts } from '../../../hooks/useDeviceContacts';
-import { useSourceLoader } from '../../../hooks/useImport';
+import { useSourceLoader } from '../../../hooks/useImportSource';
 import { formatCount } from '../../../lib/domain/labels';
 import { assertRowCount } from '../../../lib/import/importError';
 import { ImportFlow } from './ImportFlow';
