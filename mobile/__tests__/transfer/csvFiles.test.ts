@@ -1,4 +1,4 @@
-import { assertFileSize } from '../../lib/import/importError';
+import { assertFileSize } from '../../lib/import/importLimits';
 import { readImportFile } from '../../lib/import/readImportFile';
 import { buildClientsCsv, parseFile, planFile } from './importFixtures';
 

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LIMITS_DESCRIPTION } from '../../lib/import/importError';
+import { LIMITS_DESCRIPTION } from '../../lib/import/importLimits';
 import type { ImportType } from '../../lib/import/importTypes';
 import { spacing } from '../../lib/theme/tokens';
 import { Card } from '../ui/Card';

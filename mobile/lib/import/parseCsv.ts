@@ -2,7 +2,8 @@ import Papa from 'papaparse';
 import { unescapeFormula } from '../export/csv';
 import { cleanText } from './cellText';
 import { hasNameColumn, isFieldRole } from './columnRoles';
-import { assertRowCount, ImportError } from './importError';
+import { ImportError } from './importError';
+import { assertRowCount } from './importLimits';
 import type { ImportType, TableRow, TableSource } from './importTypes';
 import { matchHeaders } from './matchHeaders';
 

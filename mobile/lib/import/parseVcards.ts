@@ -2,7 +2,7 @@ import VCard from 'vcf';
 import { mapInChunks } from '../../utils/chunks';
 import type { ContactDetails, ContactPhone } from '../adapters/contacts';
 import { buildExcerpt, normalizeLineBreaks } from './cellText';
-import { assertRowCount } from './importError';
+import { assertRowCount } from './importLimits';
 import type { ContactRow, ContactSource, SkippedRow } from './importTypes';
 
 /** The library assigns a property's parameters to the property itself. */

@@ -1,5 +1,6 @@
 import { normalizeLineBreaks } from './cellText';
-import { assertFileSize, ImportError } from './importError';
+import { ImportError } from './importError';
+import { assertFileSize } from './importLimits';
 import type { ImportSource, ImportType } from './importTypes';
 import { parseCsv } from './parseCsv';
 import { isVcardText, parseVcards } from './parseVcards';

@@ -13,7 +13,7 @@ import { useAsyncHandler } from '../../../hooks/useAsyncHandler';
 import { useDeviceContacts } from '../../../hooks/useDeviceContacts';
 import { useSourceLoader } from '../../../hooks/useImportSource';
 import { formatCount } from '../../../lib/domain/labels';
-import { assertRowCount } from '../../../lib/import/importError';
+import { assertRowCount } from '../../../lib/import/importLimits';
 import { ImportFlow } from './ImportFlow';
 
 const LIMITED_ACCESS_MESSAGE = { text: 'You’ve shared only some of your contacts.' };
