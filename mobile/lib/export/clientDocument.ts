@@ -9,6 +9,7 @@ import { getUsageUnit } from '../domain/reportDraft';
 import type { ClientHistoryExport } from '../repositories/exports';
 import type { Visit } from '../repositories/visitReports';
 import { lightColors as colors } from '../theme/colors';
+import { printFontSizes } from '../theme/tokens';
 import { html, type Html } from './html';
 import { buildPrintDocument } from './printDocument';
 
@@ -30,7 +31,7 @@ const STYLE_SHEET: Html = {
     .profile th { width: 150px; padding-top: 7px; }
     .multiline { white-space: pre-wrap; }
     .visit { margin-top: 10px; padding: 12px 16px; border: 1px solid ${colors.border}; border-radius: 12px; break-inside: avoid; }
-    .visit h3 { font-size: 1.2em; }
+    .visit h3 { font-size: ${printFontSizes.subheading}px; }
     .visit table, .visit .multiline { margin-top: 6px; }
     figure { display: inline-block; width: 31%; margin: 10px 2% 0 0; vertical-align: top; break-inside: avoid; }
     figure img, .unavailable { display: block; width: 100%; border-radius: 8px; }

@@ -1,6 +1,6 @@
 import { lightColors as colors } from '../theme/colors';
 import { LOGO_PATHS } from '../theme/logo';
-import { typography } from '../theme/tokens';
+import { printFontSizes, typography } from '../theme/tokens';
 import { html, type Html } from './html';
 
 const STYLE_SHEET: Html = {
@@ -11,7 +11,7 @@ const STYLE_SHEET: Html = {
     header { display: flex; align-items: center; justify-content: space-between; gap: 16px; padding: 18px 22px; border-radius: 16px; background: ${colors.headerGradient}; }
     header svg { flex: none; }
     h1 { font-size: ${typography.title.fontSize}px; line-height: 1.25; }
-    h2, th, .overline { color: ${colors.secondaryText}; font-size: 0.85em; font-weight: 700; letter-spacing: 0.08em; text-align: left; text-transform: uppercase; }
+    h2, th, .overline { color: ${colors.secondaryText}; font-size: ${printFontSizes.overline}px; font-weight: 700; letter-spacing: 0.08em; text-align: left; text-transform: uppercase; }
     h2 { margin: 22px 0 6px; color: ${colors.link}; break-after: avoid; }
     table { width: 100%; border-collapse: collapse; }
     tr { break-inside: avoid; }

@@ -37,3 +37,6 @@ export const typography = {
 } as const;
 
 export type TextVariant = keyof typeof typography;
+
+/** The sizes of the PDF exports that `typography` has no variant for. */
+export const printFontSizes = { overline: 9.35, subheading: 13.2 } as const;
