@@ -1,4 +1,5 @@
-import { format, formatISO, isExists } from 'date-fns';
+import { format, isExists } from 'date-fns';
+import { convertToCalendarDate } from '../domain/dates';
 import { findNamedMonth } from './monthNames';
 
 export type DateOrder = 'day-first' | 'month-first';
@@ -83,5 +84,5 @@ export function parseBirthday(text: string, columnOrder: DateOrder | null, today
   if (yearText.length === 2) year += new Date(2000 + year, monthIndex, day) > today ? 1900 : 2000;
   const date = new Date(year, monthIndex, day);
   if (year < MIN_YEAR || date > today || !isExists(year, monthIndex, day)) return null;
-  return { birthDate: formatISO(date, { representation: 'date' }) };
+  return { birthDate: convertToCalendarDate(date) };
 }
