@@ -27,7 +27,7 @@ const configSchema = z.object({
   SHUTDOWN_TIMEOUT_SECONDS: positiveIntegerSchema.default(20),
 });
 
-export type Config = z.infer<typeof configSchema>;
+type Config = z.infer<typeof configSchema>;
 
 export function parseConfig(environment: NodeJS.ProcessEnv): Config {
   const result = configSchema.safeParse(environment);

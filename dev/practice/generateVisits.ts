@@ -16,7 +16,7 @@ const VISIT_NOTES = [
 
 const PORTRAIT_NAMES = ['a', 'b', 'c'];
 
-export interface GeneratedPhoto {
+interface GeneratedPhoto {
   record: ApiRecord<'photo'>;
   filePath: string;
 }

@@ -8,7 +8,7 @@ import { clearPickerTarget, getCurrentDraft, setPickerTarget } from '../lib/repo
 import { requestConfirmation } from '../lib/stores/confirmationStore';
 import { showErrorToast } from '../lib/stores/toastStore';
 
-export type PickerSource = 'camera' | 'gallery';
+type PickerSource = 'camera' | 'gallery';
 
 type PickerRequest = Omit<ImportRequest, 'images'>;
 

@@ -1,7 +1,7 @@
 import type { ApiSchemas, SyncRecord } from './api';
 
 export type RecordType = SyncRecord['recordType'];
-export type SyncState = 'synced' | 'pending' | 'error';
+type SyncState = 'synced' | 'pending' | 'error';
 export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
 
 /** The columns that the write path and the sync engine maintain. */

@@ -4,7 +4,7 @@ export interface SharedFile {
 }
 
 /** Produces a file's content in order, so that the whole file is never in memory. */
-export type ContentWriter = (appendChunk: (chunk: Uint8Array) => void) => Promise<void> | void;
+type ContentWriter = (appendChunk: (chunk: Uint8Array) => void) => Promise<void> | void;
 
 /** Each method opens the share sheet. It also resolves on cancellation, so success never implies delivery. */
 export interface Sharing {

@@ -1,4 +1,4 @@
-export type TokenStorageKey = 'accessToken' | 'refreshToken' | 'accountId' | 'email';
+type TokenStorageKey = 'accessToken' | 'refreshToken' | 'accountId' | 'email';
 
 export interface TokenStorage {
   /** Returns null for a missing or undecryptable value. */

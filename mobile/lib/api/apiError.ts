@@ -2,7 +2,7 @@ import { AxiosError, isAxiosError, type AxiosResponse } from 'axios';
 import type { ErrorResponse } from '../../types/api';
 
 /** The server's codes, the two transport failures, and a response that is not the API's (a proxy's error page). */
-export type ApiErrorCode = ErrorResponse['code'] | 'unreachable' | 'timeout' | 'unexpected_response';
+type ApiErrorCode = ErrorResponse['code'] | 'unreachable' | 'timeout' | 'unexpected_response';
 
 export class ApiError extends Error {
   readonly code: ApiErrorCode;

@@ -2,7 +2,7 @@ import type { ApiSchemas, Tokens } from '../../types/api';
 import { createHttpClient } from './httpClient';
 
 /** The routes that need no access token. */
-export interface AuthApi {
+interface AuthApi {
   requestCode(request: ApiSchemas['CodeRequest']): Promise<void>;
   verifyCode(request: ApiSchemas['VerifyRequest']): Promise<Tokens>;
   refreshTokens(request: ApiSchemas['RefreshRequest']): Promise<Tokens>;

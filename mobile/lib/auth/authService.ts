@@ -30,7 +30,7 @@ export interface OrphanedDataActions {
   eraseData(): Promise<void>;
 }
 
-export type AuthState =
+type AuthState =
   | { status: 'loading' }
   | { status: 'failed' }
   /** `expiredEmail` is set when the server ended the session. */

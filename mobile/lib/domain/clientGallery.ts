@@ -5,7 +5,7 @@ export const GALLERY_COLUMN_COUNT = 2;
 
 const KIND_ORDER: Record<PhotoKind, number> = { before: 0, after: 1, other: 2 };
 
-export interface GalleryRow<Visit> {
+interface GalleryRow<Visit> {
   id: string;
   visit: Visit;
   isFirstOfVisit: boolean;

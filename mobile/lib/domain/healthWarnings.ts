@@ -5,7 +5,7 @@ const HEALTH_FIELDS = ['allergies', 'contraindications'] as const;
 
 type HealthField = (typeof HEALTH_FIELDS)[number];
 
-export interface HealthWarning {
+interface HealthWarning {
   field: HealthField;
   /** The matching terms, as the user wrote them. */
   terms: string[];

@@ -19,7 +19,7 @@ export interface Period {
   endDate: string;
 }
 
-export interface PeriodComparison {
+interface PeriodComparison {
   current: Period;
   previous: Period;
 }

@@ -5,7 +5,7 @@ import { buildFileName } from './fileNames';
 
 const ID_PREFIX_LENGTH = 8;
 
-export interface ArchivePhoto extends ExportedRecord<'photo'> {
+interface ArchivePhoto extends ExportedRecord<'photo'> {
   /** The path within the archive. */
   file: string;
 }

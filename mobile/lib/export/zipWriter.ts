@@ -3,7 +3,7 @@ import { yieldToEventLoop } from '../../utils/chunks';
 
 const SLICE_BYTE_COUNT = 256 * 1024;
 
-export interface ZipWriter {
+interface ZipWriter {
   /** Compresses the concatenation of `texts`. */
   addTextFile(path: string, texts: string[]): Promise<void>;
   /** Stores `content` as it is; JPEG data does not compress. */

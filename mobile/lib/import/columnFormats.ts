@@ -5,7 +5,7 @@ import { detectDateOrder, parseBirthday, type DateOrder } from './birthDates';
 import type { FormatQuestion, ImportOptions, TableRow } from './importTypes';
 import type { TableColumns } from './tableColumns';
 
-export interface ColumnFormats {
+interface ColumnFormats {
   dateOrder: DateOrder | null;
   decimalSeparator: DecimalSeparator;
   /** Set if the file does not determine a format, also once the options answer it. */

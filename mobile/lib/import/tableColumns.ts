@@ -7,7 +7,7 @@ import { isIdHeader } from './matchHeaders';
 
 const SAMPLE_VALUE_COUNT = 3;
 
-export interface TableColumn {
+interface TableColumn {
   index: number;
   /** Empty if the column has no name. */
   header: string;

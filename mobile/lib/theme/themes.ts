@@ -1,6 +1,6 @@
 import { applyOpacity, blendColors, darkColors, lightColors, type ColorName, type Colors } from './colors';
 
-export type ThemeName = 'dark' | 'light';
+type ThemeName = 'dark' | 'light';
 
 export interface Theme {
   name: ThemeName;
