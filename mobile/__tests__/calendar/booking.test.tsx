@@ -1,17 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { findRecord } from '../../lib/database/recordRows';
 import { dismissAllToasts } from '../../lib/stores/toastStore';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 import { buildInstant, buildTime } from './scheduleFixtures';
-import { enterText, flushQueries, pickDateTime, pressControl, setDeviceTime } from './screenActions';
+import { enterText, flushQueries, pickDateTime, pressControl } from './screenActions';
+
+installDeviceClock();
 
 let database;
 let anna;
 let peel;
 
 beforeEach(async () => {
-  setDeviceTime(buildTime('08:30'));
   dismissAllToasts();
   database = await createTestDatabase();
   anna = await insertRecord(database, 'client', { name: 'Anna Petrova', phone: '+44 7700 900123' });
@@ -23,8 +25,6 @@ beforeEach(async () => {
   });
   await insertRecord(database, 'procedure', { name: 'Cleansing', durationMin: 30, price: 50 });
 });
-
-afterEach(() => jest.useRealTimers());
 
 function insertAppointment(overrides = {}) {
   const fields = {

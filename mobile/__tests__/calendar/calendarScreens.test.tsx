@@ -2,23 +2,23 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createSettings, findSettings } from '../../lib/repositories/settings';
 import { updatePreferences } from '../../lib/stores/preferencesStore';
 import { dismissAllToasts } from '../../lib/stores/toastStore';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { createTestDatabase, insertRecord } from '../support/testDatabase';
 import { buildInstant, buildSettings, buildTime } from './scheduleFixtures';
-import { enterText, pickDateTime, pressControl, setDeviceTime } from './screenActions';
+import { enterText, pickDateTime, pressControl } from './screenActions';
+
+installDeviceClock();
 
 let database;
 let anna;
 
 beforeEach(async () => {
-  setDeviceTime(buildTime('08:30'));
   dismissAllToasts();
   updatePreferences({ calendarView: 'day' });
   database = await createTestDatabase();
   anna = await insertRecord(database, 'client', { name: 'Anna Petrova', phone: '07700 900123' });
 });
-
-afterEach(() => jest.useRealTimers());
 
 function insertAppointmentOn(dayOfMonth) {
   return insertRecord(database, 'appointment', {

@@ -1,6 +1,9 @@
 import { findConflicts, formatConflict } from '../../lib/domain/conflicts';
 import { getAppointmentInterval } from '../../lib/domain/intervals';
+import { installDeviceClock } from '../support/deviceClock';
 import { buildAppointment, buildInstant, buildSettings, buildWeekdayHours, formatters } from './scheduleFixtures';
+
+installDeviceClock();
 
 const WEDNESDAY = 3;
 
@@ -90,7 +93,7 @@ describe('time off', () => {
 
     const warnings = listWarnings(buildAppointment('10:30', 60), { timeOff });
 
-    expect(warnings).toEqual([expect.stringMatching(/^During time off Wed, 17 Mar.*, 10:00 – 11:00 \(Dentist\)$/)]);
+    expect(warnings).toEqual(['During time off Wed, 17 Mar, 10:00 – 11:00 (Dentist)']);
   });
 
   test('a holiday is named with its first and last day', () => {
@@ -98,6 +101,6 @@ describe('time off', () => {
 
     const warnings = listWarnings(buildAppointment('10:30', 60), { timeOff });
 
-    expect(warnings).toEqual([expect.stringMatching(/^During time off Mon, 15 Mar.* – Fri, 19 Mar/)]);
+    expect(warnings).toEqual(['During time off Mon, 15 Mar – Fri, 19 Mar']);
   });
 });

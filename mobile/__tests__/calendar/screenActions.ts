@@ -2,16 +2,6 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-const REAL_TIMER_APIS = [
-  ...['setTimeout', 'setInterval', 'setImmediate', 'clearTimeout', 'clearInterval', 'clearImmediate'],
-  ...['requestAnimationFrame', 'cancelAnimationFrame', 'nextTick', 'queueMicrotask', 'performance', 'hrtime'],
-];
-
-/** Shifts `Date` only; it keeps running. */
-export function setDeviceTime(time) {
-  jest.useFakeTimers({ now: time, advanceTimers: true, doNotFake: REAL_TIMER_APIS });
-}
-
 /** A result can render a component that starts another query. */
 const MAX_QUERY_CHAIN_LENGTH = 3;
 

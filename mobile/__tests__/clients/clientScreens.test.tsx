@@ -1,14 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addDays, subDays, subYears } from 'date-fns';
+import { subDays } from 'date-fns';
 import { findRecord } from '../../lib/database/recordRows';
 import { createRecords, updateRecord } from '../../lib/database/writeRecords';
-import { convertToCalendarDate } from '../../lib/domain/dates';
 import { deleteRecords } from '../../lib/repositories/deletion';
 import { dismissAllToasts } from '../../lib/stores/toastStore';
+import { DEVICE_TIME, installDeviceClock } from '../support/deviceClock';
 import { buildFields } from '../support/recordFields';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
+
+installDeviceClock();
 
 let database;
 let clientId;
@@ -43,8 +45,7 @@ describe('client list', () => {
   });
 
   test('offers a greeting for an upcoming birthday', async () => {
-    const birthDate = convertToCalendarDate(subYears(addDays(new Date(), 3), 40));
-    await updateRecord(database, 'client', clientId, { birthDate });
+    await updateRecord(database, 'client', clientId, { birthDate: '1987-03-20' });
     await renderScreen(database, 'Clients');
 
     fireEvent.press(await screen.findByRole('radio', { name: 'Birthdays · 1' }));
@@ -85,7 +86,7 @@ describe('client card', () => {
 
   test('mounts only the first of 300 visits', async () => {
     const reports = Array.from({ length: 300 }, (_, index) =>
-      buildFields('visitReport', { clientId, amountPaid: 80, date: subDays(new Date(), index).toISOString() }),
+      buildFields('visitReport', { clientId, amountPaid: 80, date: subDays(DEVICE_TIME, index).toISOString() }),
     );
     await createRecords(database, 'visitReport', reports);
 

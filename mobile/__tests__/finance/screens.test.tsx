@@ -1,11 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { convertToCalendarDate } from '../../lib/domain/dates';
 import { deleteRecords } from '../../lib/repositories/deletion';
+import { DEVICE_TIME, installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { pressButton } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
-const today = convertToCalendarDate(new Date());
+installDeviceClock();
+
+const TODAY = convertToCalendarDate(DEVICE_TIME);
 
 let database;
 
@@ -14,8 +17,8 @@ beforeEach(async () => {
 });
 
 test('a loss is a negative profit', async () => {
-  await insertRecord(database, 'transaction', { type: 'income', amount: 20, date: today });
-  await insertRecord(database, 'transaction', { type: 'expense', amount: 120, date: today });
+  await insertRecord(database, 'transaction', { type: 'income', amount: 20, date: TODAY });
+  await insertRecord(database, 'transaction', { type: 'expense', amount: 120, date: TODAY });
 
   await renderScreen(database, 'Finance');
 
@@ -23,7 +26,7 @@ test('a loss is a negative profit', async () => {
 });
 
 test('a kept payment offers deletion instead of the editor', async () => {
-  const { clientId } = await insertCompletedVisit(database, { incomeDate: today });
+  const { clientId } = await insertCompletedVisit(database, { incomeDate: TODAY });
   await deleteRecords(database, 'client', [clientId], { isIncomeRetained: true });
   await renderScreen(database, 'Finance');
 
@@ -34,7 +37,7 @@ test('a kept payment offers deletion instead of the editor', async () => {
 });
 
 test('the PDF omits client names by default', async () => {
-  await insertCompletedVisit(database, { amountPaid: 130, incomeDate: today });
+  await insertCompletedVisit(database, { amountPaid: 130, incomeDate: TODAY });
   const { adapters } = await renderScreen(database, 'Finance');
 
   await pressButton('Export');

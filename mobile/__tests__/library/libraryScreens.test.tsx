@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { findRecord } from '../../lib/database/recordRows';
 import { deleteRecords } from '../../lib/repositories/deletion';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
+
+installDeviceClock();
 
 let database;
 

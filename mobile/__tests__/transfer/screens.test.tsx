@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { createTestAdapters } from '../support/testAdapters';
 import { createTestDatabase, insertRecord } from '../support/testDatabase';
 import { listActiveRows } from './importFixtures';
+
+installDeviceClock();
 
 let database;
 let adapters;
@@ -155,9 +158,6 @@ describe('exports', () => {
     await pressControl('button', 'Share PDF');
 
     await waitFor(() => expect(screen.queryByText('Share PDF')).not.toBeOnTheScreen());
-    expect(adapters.sharing.sharePdf).toHaveBeenCalledWith(
-      expect.stringMatching(/^Zoë-Hart-history-[\d-]+\.pdf$/),
-      expect.any(String),
-    );
+    expect(adapters.sharing.sharePdf).toHaveBeenCalledWith('Zoë-Hart-history-2027-03-17.pdf', expect.any(String));
   });
 });

@@ -3,7 +3,10 @@ import { updateSyncMetadata } from '../../lib/database/syncMetadata';
 import { cleanUpPhotoFiles, discardDraft, removeDraftPhoto } from '../../lib/photos/cleanUpPhotoFiles';
 import { deleteRecords, undoDeletion } from '../../lib/repositories/deletion';
 import { openReportDraft } from '../../lib/repositories/openReportDraft';
+import { DEVICE_TIME, installDeviceClock } from '../support/deviceClock';
 import { createPhotoContext, importPhoto, saveDraft } from '../support/reportDrafts';
+
+installDeviceClock();
 
 let context, database, draft, photoFiles, photo;
 beforeEach(async () => {
@@ -17,9 +20,9 @@ async function markAllSynced() {
   await database.writeTable('clients', `UPDATE clients SET syncState = 'synced'`);
 }
 
-/** Runs the cleanup after a sync that ended `dayCount` days from now, and returns the remaining files. */
+/** Runs the cleanup after a sync that ended `dayCount` days after `DEVICE_TIME`, and returns the remaining files. */
 async function runCleanupAfterDays(dayCount) {
-  await updateSyncMetadata(database, { lastSyncTime: addDays(new Date(), dayCount).getTime() });
+  await updateSyncMetadata(database, { lastSyncTime: addDays(DEVICE_TIME, dayCount).getTime() });
   await cleanUpPhotoFiles(context);
   return photoFiles.listFileNames();
 }

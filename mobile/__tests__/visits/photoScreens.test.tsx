@@ -2,9 +2,12 @@ import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/re
 import { useZoom } from '../../hooks/useZoom';
 import { findRecord } from '../../lib/database/recordRows';
 import { setPhotoConsent } from '../../lib/repositories/photos';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 import { layOutPhotoArea, pressControl } from './screenActions';
+
+installDeviceClock();
 
 let database, reportId, clientId;
 beforeEach(async () => {

@@ -2,11 +2,14 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { deleteRecords } from '../../lib/repositories/deletion';
 import { findDraft, setPickerTarget } from '../../lib/repositories/reportDrafts';
 import { findVisit } from '../../lib/repositories/visitReports';
+import { installDeviceClock } from '../support/deviceClock';
 import { failInserts, openAppointmentDraft, PICKED_IMAGE } from '../support/reportDrafts';
 import { renderScreen } from '../support/renderScreen';
 import { createTestAdapters } from '../support/testAdapters';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 import { layOutPhotoArea, pressControl } from './screenActions';
+
+installDeviceClock();
 
 let database, adapters;
 beforeEach(async () => {
