@@ -43,10 +43,9 @@ async function listStatuses() {
 }
 
 async function openDetail({ id }) {
-  const rendered = await renderScreen(database, 'AppointmentDetail', { appointmentId: id });
+  await renderScreen(database, 'AppointmentDetail', { appointmentId: id });
   await screen.findByText('Total');
   await flushQueries();
-  return rendered;
 }
 
 describe('new appointment', () => {

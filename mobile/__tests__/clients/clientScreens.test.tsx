@@ -7,7 +7,7 @@ import { dismissAllToasts } from '../../lib/stores/toastStore';
 import { DEVICE_TIME, installDeviceClock } from '../support/deviceClock';
 import { buildFields } from '../support/recordFields';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton } from '../support/screenActions';
+import { pressControl } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
 installDeviceClock();
@@ -49,7 +49,7 @@ describe('client list', () => {
     await renderScreen(database, 'Clients');
 
     fireEvent.press(await screen.findByRole('radio', { name: 'Birthdays · 1' }));
-    await pressButton('Send birthday wishes to Anna Petrova');
+    await pressControl('Send birthday wishes to Anna Petrova');
 
     expect(await screen.findByText(/^Happy birthday, Anna!/)).toBeOnTheScreen();
   });
@@ -67,7 +67,7 @@ describe('client card', () => {
   test('calls the client', async () => {
     const { adapters } = await renderScreen(database, 'ClientCard', { clientId });
 
-    await pressButton('Call Anna Petrova');
+    await pressControl('Call Anna Petrova');
 
     expect(adapters.links.openUrl).toHaveBeenCalledWith('tel:07400123456');
   });
@@ -78,8 +78,8 @@ describe('client card', () => {
   ])('opens %s', async (channel, expectedUrl) => {
     const { adapters } = await renderScreen(database, 'ClientCard', { clientId });
 
-    await pressButton('Message Anna Petrova');
-    await pressButton(channel);
+    await pressControl('Message Anna Petrova');
+    await pressControl(channel);
 
     await waitFor(() => expect(adapters.links.openUrl).toHaveBeenCalledWith(expectedUrl));
   });
@@ -124,12 +124,12 @@ describe('client gallery', () => {
 
 describe('client editor', () => {
   async function saveClient() {
-    await pressButton('Save client');
+    await pressControl('Save client');
     await screen.findByRole('tab', { name: 'Clients' });
   }
 
   async function confirmDeletion() {
-    await pressButton('Delete');
+    await pressControl('Delete');
     await screen.findByRole('tab', { name: 'Clients' });
   }
 
@@ -150,7 +150,7 @@ describe('client editor', () => {
     await updateRecord(database, 'client', clientId, { birthDate: '1990-03-15' });
     await renderScreen(database, 'ClientEditor', { clientId });
 
-    await pressButton('Clear birth date');
+    await pressControl('Clear birth date');
     await saveClient();
 
     expect(await findRecord(database, 'client', clientId)).toMatchObject({ birthDate: null });
@@ -170,7 +170,7 @@ describe('client editor', () => {
     const report = await insertCompletedVisit(database, { clientId, amountPaid: 130 });
     await renderScreen(database, 'ClientEditor', { clientId });
 
-    await pressButton('Delete client');
+    await pressControl('Delete client');
     await confirmDeletion();
 
     expect(await findRecord(database, 'transaction', report.id)).toMatchObject({
@@ -184,7 +184,7 @@ describe('client editor', () => {
     const report = await insertCompletedVisit(database, { clientId });
     await renderScreen(database, 'ClientEditor', { clientId });
 
-    await pressButton('Delete client');
+    await pressControl('Delete client');
     fireEvent.press(await screen.findByRole('switch', { name: /Keep payments in Finance/ }));
     await confirmDeletion();
 

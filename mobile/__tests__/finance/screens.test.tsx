@@ -3,7 +3,7 @@ import { convertToCalendarDate } from '../../lib/domain/dates';
 import { deleteRecords } from '../../lib/repositories/deletion';
 import { DEVICE_TIME, installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton } from '../support/screenActions';
+import { pressControl } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
 installDeviceClock();
@@ -30,8 +30,8 @@ test('a kept payment offers deletion instead of the editor', async () => {
   await deleteRecords(database, 'client', [clientId], { isIncomeRetained: true });
   await renderScreen(database, 'Finance');
 
-  await pressButton(/Services/);
-  await pressButton('Delete payment');
+  await pressControl(/Services/);
+  await pressControl('Delete payment');
 
   expect(await screen.findByLabelText('Income: €0.00')).toBeOnTheScreen();
 });
@@ -40,8 +40,8 @@ test('the PDF omits client names by default', async () => {
   await insertCompletedVisit(database, { amountPaid: 130, incomeDate: TODAY });
   const { adapters } = await renderScreen(database, 'Finance');
 
-  await pressButton('Export');
-  await pressButton('Share PDF');
+  await pressControl('Export');
+  await pressControl('Share PDF');
 
   const [, markup] = adapters.sharing.sharePdf.mock.calls[0];
   expect(markup).toContain('+€130.00');
@@ -56,7 +56,7 @@ test.each([
   await renderScreen(database, 'TransactionEditor', {});
 
   await userEvent.paste(await screen.findByLabelText('Amount'), amountText);
-  await pressButton('Save transaction');
+  await pressControl('Save transaction');
 
   expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
 });

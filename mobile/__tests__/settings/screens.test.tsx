@@ -1,7 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { findRecord } from '../../lib/database/recordRows';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton } from '../support/screenActions';
+import { pressControl } from '../support/screenActions';
 import { createTestDatabase, insertRecord } from '../support/testDatabase';
 
 let database;
@@ -17,7 +17,7 @@ test('sign-out names the changes and drafts that are not backed up', async () =>
   ]);
   const { authService } = await renderScreen(database, 'Settings');
 
-  await pressButton('Sign out');
+  await pressControl('Sign out');
 
   expect(await screen.findByText(/2 changes and 1 unfinished report/)).toBeOnTheScreen();
   expect(authService.signOut).not.toHaveBeenCalled();
@@ -26,7 +26,7 @@ test('sign-out names the changes and drafts that are not backed up', async () =>
 test('account deletion is disabled until the word is typed', async () => {
   await renderScreen(database, 'Settings');
 
-  await pressButton('Delete account');
+  await pressControl('Delete account');
   await userEvent.paste(screen.getByLabelText('Type DELETE to confirm'), 'DELET');
 
   expect(screen.getByRole('button', { name: 'Delete everything' })).toBeDisabled();
@@ -35,9 +35,9 @@ test('account deletion is disabled until the word is typed', async () => {
 test('a slot length of 121 names the limits', async () => {
   await renderScreen(database, 'Settings');
 
-  await pressButton(/Slot length/);
+  await pressControl(/Slot length/);
   await userEvent.paste(await screen.findByLabelText('Minutes'), '121');
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByRole('alert', { name: 'Enter 5 to 120 minutes' })).toBeOnTheScreen();
 });
@@ -78,7 +78,7 @@ test.each([
   await database.writeTable(`${recordType}s`, failureSql);
   await renderScreen(database, 'Backup');
 
-  await pressButton('Retry all');
+  await pressControl('Retry all');
 
   expect(await findRecord(database, recordType, id)).toMatchObject(expectedState);
 });
@@ -86,7 +86,7 @@ test.each([
 test('an open sheet hides the screen behind it from screen readers', async () => {
   await renderScreen(database, 'Settings');
 
-  await pressButton(/Appearance/);
+  await pressControl(/Appearance/);
 
   expect(screen.queryByRole('button', { name: 'Sign out' })).toBeNull();
 });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
+import { pressControl } from '../support/screenActions';
 import { createTestAdapters } from '../support/testAdapters';
 import { createTestDatabase, insertRecord } from '../support/testDatabase';
 import { listActiveRows } from './importFixtures';
@@ -16,11 +17,6 @@ beforeEach(async () => {
   adapters = createTestAdapters();
 });
 
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function chooseFile(text, byteCount = text.length) {
   const pickedDocument = {
     name: 'list.csv',
@@ -30,12 +26,12 @@ async function chooseFile(text, byteCount = text.length) {
   };
   adapters.documentPicker.pickDocument.mockResolvedValue(pickedDocument);
   await renderScreen(database, 'Import', { recordType: 'client' }, adapters);
-  await pressControl('button', /From a file/);
+  await pressControl(/From a file/);
   return pickedDocument;
 }
 
 async function importOneClient() {
-  await pressControl('button', 'Import 1 client');
+  await pressControl('Import 1 client');
   await screen.findByText('1 client imported');
   return listActiveRows(database, 'clients');
 }
@@ -48,7 +44,7 @@ describe('a file', () => {
   test('one tap copies an allergy from the notes', async () => {
     await chooseFile('Name,Notes\nZoë,Allergic to latex');
 
-    await pressControl('checkbox', 'Copy to Allergies for Zoë');
+    await pressControl('Copy to Allergies for Zoë', 'checkbox');
 
     expect(await importOneClient()).toMatchObject([{ allergies: 'Allergic to latex', notes: 'Allergic to latex' }]);
   });
@@ -56,7 +52,7 @@ describe('a file', () => {
   test('a deselected row is not imported', async () => {
     await chooseFile('Name\nZoë\nAnna');
 
-    await pressControl('checkbox', /Anna/);
+    await pressControl(/Anna/, 'checkbox');
 
     expect(await importOneClient()).toMatchObject([{ name: 'Zoë' }]);
   });
@@ -64,7 +60,7 @@ describe('a file', () => {
   test('the answer decides an ambiguous date', async () => {
     await chooseFile('Name,Birthday\nZoë,3/4/1975');
 
-    await pressControl('radio', 'Month first: 4 Mar 1975');
+    await pressControl('Month first: 4 Mar 1975', 'radio');
 
     expect(await importOneClient()).toMatchObject([{ birthDate: '1975-03-04' }]);
   });
@@ -72,9 +68,9 @@ describe('a file', () => {
   test('unknown headers are matched by the user', async () => {
     await chooseFile('Nimi,Puhelin\nZoë,0172');
 
-    await pressControl('button', /Nimi/);
-    await pressControl('radio', 'Full name');
-    await pressControl('button', 'Continue');
+    await pressControl(/Nimi/);
+    await pressControl('Full name', 'radio');
+    await pressControl('Continue');
 
     expect(await importOneClient()).toMatchObject([{ name: 'Zoë', notes: 'Puhelin: 0172' }]);
   });
@@ -83,7 +79,7 @@ describe('a file', () => {
     await chooseFile('Name\nZoë');
     await screen.findByRole('button', { name: 'Import 1 client' });
 
-    await pressControl('button', 'Back');
+    await pressControl('Back');
 
     expect(await screen.findByRole('button', { name: /From a file/ })).toBeOnTheScreen();
   });
@@ -103,9 +99,9 @@ describe('contacts', () => {
   test('only the selected contact is imported', async () => {
     await renderScreen(database, 'Import', { recordType: 'client' }, adapters);
 
-    await pressControl('button', /From your contacts/);
-    await pressControl('checkbox', /Zoë/);
-    await pressControl('button', 'Review 1 contact');
+    await pressControl(/From your contacts/);
+    await pressControl(/Zoë/, 'checkbox');
+    await pressControl('Review 1 contact');
 
     expect(await importOneClient()).toMatchObject([{ name: 'Zoë' }]);
   });
@@ -117,7 +113,7 @@ describe('contacts', () => {
     );
     await renderScreen(database, 'ImportContacts', undefined, adapters);
 
-    await pressControl('button', 'Open Settings');
+    await pressControl('Open Settings');
     await act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')));
 
     expect(await screen.findByRole('checkbox', { name: /Zoë/ })).toBeOnTheScreen();
@@ -128,7 +124,7 @@ describe('contacts', () => {
     adapters.contacts.listContacts.mockResolvedValueOnce([]);
     await renderScreen(database, 'ImportContacts', undefined, adapters);
 
-    await pressControl('button', 'Share more');
+    await pressControl('Share more');
 
     expect(await screen.findByRole('checkbox', { name: /Zoë/ })).toBeOnTheScreen();
     expect(adapters.contacts.extendAccess).toHaveBeenCalled();
@@ -140,10 +136,10 @@ describe('exports', () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
     adapters.sharing.shareContent.mockRejectedValue(new Error('Disk full'));
     await renderScreen(database, 'Settings', undefined, adapters);
-    await pressControl('button', 'Export everything');
+    await pressControl('Export everything');
     adapters.sharing.deleteSharedFiles.mockClear();
 
-    await pressControl('button', 'Share zip');
+    await pressControl('Share zip');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/free space/);
     expect(adapters.sharing.deleteSharedFiles).toHaveBeenCalled();
@@ -154,8 +150,8 @@ describe('exports', () => {
     const client = await insertRecord(database, 'client', { name: '../Zoë Hart' });
     await renderScreen(database, 'ClientCard', { clientId: client.id }, adapters);
 
-    await pressControl('button', 'Export history');
-    await pressControl('button', 'Share PDF');
+    await pressControl('Export history');
+    await pressControl('Share PDF');
 
     await waitFor(() => expect(screen.queryByText('Share PDF')).not.toBeOnTheScreen());
     expect(adapters.sharing.sharePdf).toHaveBeenCalledWith('Zoë-Hart-history-2027-03-17.pdf', expect.any(String));

@@ -4,8 +4,8 @@ import { findRecord } from '../../lib/database/recordRows';
 import { setPhotoConsent } from '../../lib/repositories/photos';
 import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
+import { layOutPhotoArea, pressControl } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
-import { layOutPhotoArea, pressControl } from './screenActions';
 
 installDeviceClock();
 

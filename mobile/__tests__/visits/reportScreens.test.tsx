@@ -5,9 +5,9 @@ import { findVisit } from '../../lib/repositories/visitReports';
 import { installDeviceClock } from '../support/deviceClock';
 import { failInserts, openAppointmentDraft, PICKED_IMAGE } from '../support/reportDrafts';
 import { renderScreen } from '../support/renderScreen';
+import { layOutPhotoArea, pressControl } from '../support/screenActions';
 import { createTestAdapters } from '../support/testAdapters';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
-import { layOutPhotoArea, pressControl } from './screenActions';
 
 installDeviceClock();
 
