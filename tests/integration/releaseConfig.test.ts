@@ -71,10 +71,13 @@ test('neither platform allows cleartext HTTP to the internet', () => {
   expect(manifest.application[0].$['android:usesCleartextTraffic']).toBeUndefined();
 });
 
-test('the update service and the barcode scanner, which contact third parties, are disabled', () => {
+test('the update service, which contacts a third party, is disabled', () => {
   expect(manifest.application[0]['meta-data']).toContainEqual({
     $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
   });
+});
+
+test('the barcode scanner, which contacts a third party, is disabled', () => {
   expect(android.gradleProperties).toContainEqual({
     type: 'property',
     key: 'expo.camera.barcode-scanner-enabled',
