@@ -1,6 +1,6 @@
 import { expect } from 'vitest';
-import { storePhoto } from './contract/photoContract.js';
 import { listFileNames, test, waitForBlockedQueries } from './support/deployment.js';
+import { storePhoto } from './support/photos.js';
 
 /** Except `rate_limits`, whose keys are HMACs and expire within a day. */
 async function listNonEmptyTables(pool) {

@@ -4,8 +4,8 @@ import path from 'node:path';
 import { expect } from 'vitest';
 import { createPhotoStorage } from '../src/photos/photoStorage.js';
 import { runPurgeJob } from '../src/purgeJob.js';
-import { storePhoto } from './contract/photoContract.js';
 import { listFileNames, test } from './support/deployment.js';
+import { storePhoto } from './support/photos.js';
 import { editRecord } from './support/records.js';
 
 const accountId = randomUUID();

@@ -3,8 +3,8 @@ import path from 'node:path';
 import { expect } from 'vitest';
 import { createPhotoStorage } from '../src/photos/photoStorage.js';
 import { recoverFromRestore } from '../src/restoreRecovery.js';
-import { storePhoto } from './contract/photoContract.js';
 import { test } from './support/deployment.js';
+import { storePhoto } from './support/photos.js';
 import { spawnEntryPoint } from './support/serverProcess.js';
 
 test('recovery revokes both tokens of every session', async ({ server, account }) => {

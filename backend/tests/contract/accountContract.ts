@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { storePhoto } from '../support/photos.js';
 import { buildRecord, editRecord } from '../support/records.js';
-import { storePhoto } from './photoContract.js';
 
 const PROTECTED_ROUTES = [
   ['delete', '/account'],

@@ -4,9 +4,9 @@ import http from 'node:http';
 import sharp from 'sharp';
 import { RATE_LIMITS } from '../../src/http/rateLimits.js';
 import { runPurgeJob } from '../../src/purgeJob.js';
+import { storePhoto } from '../support/photos.js';
 import { buildRecord, editRecord, getTimestamp } from '../support/records.js';
 import { startTestServer } from '../support/testServer.js';
-import { storePhoto } from './photoContract.js';
 
 /** A server on the same storage that admits one request a minute under the limit `limitName`. */
 async function startLimitedServer({ dependencies }, limitName, onTestFinished) {

@@ -1,15 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { runPurgeJob } from '../../src/purgeJob.js';
+import { storePhoto } from '../support/photos.js';
 import { buildRecord, createImage, editRecord, getTimestamp } from '../support/records.js';
-
-export async function storePhoto(account) {
-  const photo = buildRecord('photo');
-  const content = await createImage();
-  await account.pushRecords([photo]);
-  await account.uploadPhoto(photo.id, content).expect(200);
-  return { photo, content };
-}
 
 async function storeDeletedPhoto(account) {
   const { photo } = await storePhoto(account);
