@@ -1,12 +1,11 @@
-import path from 'node:path';
 import { strFromU8, unzipSync } from 'fflate';
-import { ROOT_DIRECTORY } from '../../dev/scripts/environment';
+import { getPortraitPath } from '../../dev/practice/generateVisits';
 import { buildApiRecord } from '../support/apiRecords';
 import { getButton, openTab } from '../support/appActions';
 import { chooseImportFile, openImport, readSharedFile } from '../support/transferActions';
 import { expect, test } from './fixtures';
 
-const PHOTO_PATH = path.join(ROOT_DIRECTORY, 'dev/practice/photos/portrait-a-before.jpg');
+const PHOTO_PATH = getPortraitPath('a', 'before');
 
 async function pullActiveRecords(account, recordType) {
   const records = await account.pullRecords();
