@@ -4,7 +4,7 @@ import type { RecordFields, RecordType } from '../../mobile/types/records';
 
 export type ApiRecord<Type extends RecordType> = Extract<SyncRecord, { recordType: Type }>;
 
-/** In the past, so that any edit outranks a generated value. */
+/** In the past, so that any edit has a later timestamp than a generated value. */
 const CREATED_AT = '2020-01-01T00:00:00.000Z';
 
 export function buildRecord<Type extends RecordType>(

@@ -4,7 +4,7 @@ import { runUntilAborted, type ExportProgress, type ExportTask, type MissingPhot
 import { useAsyncHandler } from './useAsyncHandler';
 
 export interface InteractiveExportTask extends ExportTask {
-  /** Resolves at once if `photos` is empty, and otherwise when the user accepts the gaps. Rejects on cancellation. */
+  /** Resolves at once if `photos` is empty, and otherwise when the user accepts their omission. Rejects on cancellation. */
   confirmMissingPhotos(photos: MissingPhoto[]): Promise<void>;
 }
 

@@ -6,7 +6,7 @@ export function getConfiguredApiUrl(): string | null {
   return typeof apiUrl === 'string' && apiUrl !== '' ? apiUrl.replace(/\/+$/, '') : null;
 }
 
-/** Health data must not travel in clear text, so the production entry accepts only HTTPS. */
+/** Health data must not be sent unencrypted, so the production entry accepts only HTTPS. */
 export function requireHttpsUrl(apiUrl: string | null): string {
   if (!apiUrl?.startsWith('https://')) {
     throw new Error(`EXPO_PUBLIC_API_URL must be an https:// URL, received ${apiUrl}`);

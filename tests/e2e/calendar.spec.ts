@@ -94,7 +94,7 @@ test('the slot of a cancelled appointment can be tapped', async ({ page, account
   await expect(page.getByLabel('Start', { exact: true })).toHaveValue('10:00');
 });
 
-test('a 5-minute appointment can be opened with a thumb', async ({ page, account, openApp }) => {
+test('a 5-minute appointment has the touch target of a 30-minute one', async ({ page, account, openApp }) => {
   await account.pushRecords([anna, buildApiRecord('appointment', { ...appointmentFields, durationMin: 5 })]);
   await openApp();
 
@@ -128,7 +128,7 @@ test.describe('in New York, six days before the clocks go back', () => {
 test.describe('in New York, on the day the clocks go back', () => {
   test.use({ timezoneId: 'America/New_York', deviceTime: new Date('2027-11-07T08:30:00-05:00') });
 
-  test('a block sits at its wall-clock hour', async ({ page, account, openApp }) => {
+  test('a block is positioned at its wall-clock hour', async ({ page, account, openApp }) => {
     const start = new Date('2027-11-07T10:00:00-05:00').toISOString();
     await account.pushRecords([anna, buildApiRecord('appointment', { ...appointmentFields, start })]);
 

@@ -3,7 +3,7 @@ import { getButton, getTextbox, requestCode, signIn } from '../support/appAction
 import { readSignInCode } from '../support/mailbox';
 import { expect, test } from './fixtures';
 
-function getWrongCode(email, offset = 1) {
+function buildInvalidCode(email, offset = 1) {
   return String((Number(readSignInCode(email)) + offset) % 1_000_000).padStart(6, '0');
 }
 
@@ -52,9 +52,9 @@ test('a pasted code may contain spaces', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Set up your practice' })).toBeVisible();
 });
 
-test('the right code can be typed over a wrong one', async ({ page }) => {
+test('the valid code can be typed over an invalid one', async ({ page }) => {
   const email = await openCodeScreen(page);
-  await page.keyboard.type(getWrongCode(email));
+  await page.keyboard.type(buildInvalidCode(email));
   await expect(page.getByRole('alert')).toContainText('That code isn’t right');
 
   await page.keyboard.type(readSignInCode(email));
@@ -65,7 +65,7 @@ test('the right code can be typed over a wrong one', async ({ page }) => {
 test('a resent code works after too many attempts', async ({ page }) => {
   const email = await openCodeScreen(page);
   for (let attempt = 1; attempt <= 6; attempt += 1) {
-    await getTextbox(page, 'Six-digit code').fill(getWrongCode(email, attempt));
+    await getTextbox(page, 'Six-digit code').fill(buildInvalidCode(email, attempt));
     await page.getByRole('alert').waitFor();
   }
   await expect(page.getByRole('alert')).toContainText('Too many attempts');

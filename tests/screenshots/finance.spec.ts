@@ -59,7 +59,7 @@ test('an empty month and the editor', async ({ page, openApp, captureState }) =>
   await captureState('discard-dialog');
 });
 
-test('a loss with large amounts, and a kept payment', async ({ page, account, openApp, captureState }) => {
+test('a loss with large amounts, and retained income', async ({ page, account, openApp, captureState }) => {
   const report = buildApiRecord('visitReport', { amountPaid: 1_250_000, isIncomeRetained: true });
   await account.pushRecords([
     { ...report, deletedAt: report.createdAt },

@@ -1,6 +1,6 @@
 import { generateEmail } from '../support/testServer.js';
 
-function getWrongCode(code) {
+function buildInvalidCode(code) {
   return code === '000000' ? '000001' : '000000';
 }
 
@@ -19,11 +19,11 @@ export function defineSignInTests(test, expect) {
     expect(secondSession.accountId).toBe(account.accountId);
   });
 
-  test('a wrong code is refused', async ({ server }) => {
+  test('an invalid code is refused', async ({ server }) => {
     const email = generateEmail();
     const code = await server.requestCode(email);
 
-    expect(await server.verifyCode(email, getWrongCode(code))).toMatchObject({
+    expect(await server.verifyCode(email, buildInvalidCode(code))).toMatchObject({
       status: 400,
       body: { code: 'invalid_code' },
     });
@@ -60,15 +60,15 @@ export function defineSignInTests(test, expect) {
 
   test('a code admits 5 of 12 concurrent attempts', async ({ server }) => {
     const email = generateEmail();
-    const wrongCode = getWrongCode(await server.requestCode(email));
+    const invalidCode = buildInvalidCode(await server.requestCode(email));
 
-    expect(await countStatuses(12, () => server.verifyCode(email, wrongCode))).toEqual({ 400: 5, 429: 7 });
+    expect(await countStatuses(12, () => server.verifyCode(email, invalidCode))).toEqual({ 400: 5, 429: 7 });
   });
 
   test('after 5 failures only a new code signs in', async ({ server }) => {
     const email = generateEmail();
     const code = await server.requestCode(email);
-    await countStatuses(5, () => server.verifyCode(email, getWrongCode(code)));
+    await countStatuses(5, () => server.verifyCode(email, buildInvalidCode(code)));
 
     expect((await server.verifyCode(email, code)).body.code).toBe('too_many_attempts');
     expect((await server.verifyCode(email, await server.requestCode(email))).status).toBe(200);
@@ -86,8 +86,8 @@ export function defineSignInTests(test, expect) {
     const email = generateEmail();
     let failureCount = 0;
     for (let codeIndex = 0; codeIndex < 8; codeIndex += 1) {
-      const wrongCode = getWrongCode(await server.requestCode(email));
-      failureCount += (await countStatuses(3, () => server.verifyCode(email, wrongCode)))[400] ?? 0;
+      const invalidCode = buildInvalidCode(await server.requestCode(email));
+      failureCount += (await countStatuses(3, () => server.verifyCode(email, invalidCode)))[400] ?? 0;
     }
 
     expect(failureCount).toBe(20);

@@ -117,14 +117,14 @@ describe('getSchedule', () => {
     expect(await listAppointmentsOn(17)).toMatchObject([{ clientName: 'Not downloaded yet' }]);
   });
 
-  test('leaves out a deleted appointment', async () => {
+  test('excludes a deleted appointment', async () => {
     const { id } = await insertRecord(database, 'appointment');
     await deleteRecords(database, 'appointment', [id]);
 
     expect(await listAppointmentsOn(17)).toEqual([]);
   });
 
-  test('leaves out merged time off that ends before it starts', async () => {
+  test('excludes merged time off that ends before it starts', async () => {
     await insertRecord(database, 'timeOff', { start: buildInstant('15:00'), end: buildInstant('12:00') });
 
     expect((await getSchedule(database, getDaysInterval(buildTime('00:00')))).timeOff).toEqual([]);
@@ -155,12 +155,15 @@ describe('checkBooking', () => {
 });
 
 test('only scheduled appointments that have ended need a report', async () => {
-  const ended = await insertRecord(database, 'appointment', { start: buildInstant('09:00'), durationMin: 60 });
+  const endedAppointment = await insertRecord(database, 'appointment', {
+    start: buildInstant('09:00'),
+    durationMin: 60,
+  });
   await insertRecord(database, 'appointment', { start: buildInstant('09:30'), durationMin: 60 });
   await insertRecord(database, 'appointment', { start: buildInstant('08:00'), status: 'no_show' });
   await insertCompletedVisit(database, { date: buildInstant('07:00') });
 
-  expect(await listOverdueAppointments(database, buildTime('10:00'))).toMatchObject([{ id: ended.id }]);
+  expect(await listOverdueAppointments(database, buildTime('10:00'))).toMatchObject([{ id: endedAppointment.id }]);
 });
 
 test('recent clients are ordered by their last past appointment', async () => {

@@ -8,7 +8,7 @@ describe('dragging', () => {
     expect(snapDragPosition(origin, { x: 80, y: 64 }, grid)).toEqual({ dayIndex: 4, minute: 675 });
   });
 
-  test('keeps a start that is off the grid when the finger barely moves', () => {
+  test('keeps a start that is off the grid when the distance is below half a step', () => {
     expect(snapDragPosition(origin, { x: 3, y: 4 }, grid)).toEqual(origin);
   });
 

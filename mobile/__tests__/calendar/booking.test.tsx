@@ -104,7 +104,7 @@ describe('new appointment', () => {
     expect(await screen.findByRole('button', { name: 'Change client' })).toBeOnTheScreen();
   });
 
-  test('shows a series’ clash before saving all of its dates', async () => {
+  test('shows a series’ conflict before saving all of its dates', async () => {
     await insertAppointment({ start: buildInstant('09:00', 31) });
     await openEditor();
     await pressControl('Anna Petrova');
@@ -179,7 +179,7 @@ describe('appointment detail', () => {
   test.each([
     ['Mark no-show', 'No-show'],
     ['Cancel appointment', 'Cancelled'],
-  ])('ignores the second tap of a double tap on %s, which lands on Delete', async (actionName, statusLabel) => {
+  ])('ignores the second tap of a double tap on %s, which targets Delete', async (actionName, statusLabel) => {
     const appointment = await insertAppointment();
     await openDetail(appointment);
     const frozenClock = jest.replaceProperty(globalThis, 'performance', { ...performance, now: () => 0 });
@@ -193,9 +193,9 @@ describe('appointment detail', () => {
   });
 
   test('warns before rebooking into a time that has been taken', async () => {
-    const cancelled = await insertAppointment({ status: 'cancelled' });
+    const cancelledAppointment = await insertAppointment({ status: 'cancelled' });
     await insertAppointment();
-    await openDetail(cancelled);
+    await openDetail(cancelledAppointment);
 
     await pressControl('Rebook');
     expect(await screen.findByText('Overlaps Anna Petrova, 10:00 – 10:45')).toBeOnTheScreen();
@@ -239,7 +239,7 @@ describe('appointment detail', () => {
     expect(await screen.findByText('Booked for Wed, 31 Mar at 09:00')).toBeOnTheScreen();
   });
 
-  test('notes when a reminder was opened', async () => {
+  test('records when a reminder was opened', async () => {
     await openDetail(await insertAppointment());
 
     await pressControl('Send reminder');

@@ -31,15 +31,15 @@ test('a weekly series keeps its wall-clock time', () => {
 describe.each([
   ['forward', new Date(2027, 2, 14), new Date('2027-03-14T10:00:00-04:00')],
   ['back', new Date(2027, 10, 7), new Date('2027-11-07T10:00:00-05:00')],
-])('on the day the clocks go %s', (_direction, day, tenOClock) => {
-  test('a block sits at its wall-clock hour', () => {
-    const blocks = layOutBlocks([{ start: tenOClock.toISOString(), durationMin: 60 }], day);
+])('on the day the clocks go %s', (_direction, day, expectedStart) => {
+  test('a block is positioned at its wall-clock hour', () => {
+    const blocks = layOutBlocks([{ start: expectedStart.toISOString(), durationMin: 60 }], day);
 
     expect(blocks).toMatchObject([{ startMinute: 600, endMinute: 660 }]);
   });
 
   test('the 10:00 slot starts at 10:00', () => {
-    expect(setMinuteOfDay(day, 600)).toEqual(tenOClock);
+    expect(setMinuteOfDay(day, 600)).toEqual(expectedStart);
   });
 });
 

@@ -52,7 +52,7 @@ describe('layOutBlocks', () => {
 });
 
 describe('summarizeDay', () => {
-  test('leaves out cancellations and no-shows', () => {
+  test('excludes cancellations and no-shows', () => {
     const appointments = [
       buildAppointment('09:00', 45, { status: 'completed', price: 0.1 }),
       buildAppointment('10:00', 30, { status: 'scheduled', price: 0.2 }),

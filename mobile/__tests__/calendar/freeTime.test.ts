@@ -11,7 +11,7 @@ describe('findNextFreeStart', () => {
     });
   }
 
-  test('waits for the start of work', () => {
+  test('starts no earlier than the working hours', () => {
     expect(findFreeHour('06:10')).toEqual(buildTime('09:00'));
   });
 

@@ -11,6 +11,6 @@ describe('roundDownToSlot', () => {
   });
 });
 
-test('listSlotMinutes thins out short slots to a multiple of their length', () => {
+test('listSlotMinutes spaces short slots at a multiple of their length', () => {
   expect(listSlotMinutes({ startMinute: 540, endMinute: 660 }, 20, 30)).toEqual([540, 580, 620]);
 });

@@ -22,9 +22,9 @@ test.each([
 });
 
 test('lists a client with the same name and number first', () => {
-  const namesake = { name: anna.name, phone: null };
+  const sameNameClient = { name: anna.name, phone: null };
 
-  const matches = createDuplicateFinder([namesake, anna], 'DE')(anna.name, anna.phone);
+  const matches = createDuplicateFinder([sameNameClient, anna], 'DE')(anna.name, anna.phone);
 
-  expect(matches.map((match) => match.client)).toEqual([anna, namesake]);
+  expect(matches.map((match) => match.client)).toEqual([anna, sameNameClient]);
 });

@@ -55,7 +55,7 @@ test('an edit is 1 ms after the previous version when the clock is behind it', a
   expect((await updateClient(client, { phone: '555' })).updatedAt).toBe('2027-03-01T09:00:00.001Z');
 });
 
-test('a repair adds 1 ms to the field’s timestamp, whatever the clock says', async () => {
+test('a repair adds 1 ms to the field’s timestamp, regardless of the device time', async () => {
   const client = await insertRecord(database, 'client');
   setDeviceTime('10:00');
   await updateClient(client, { phone: '555' });
@@ -116,8 +116,8 @@ test('creating a record with an existing id edits its empty fields and deletedAt
 });
 
 test('every decimal with four places is read back exactly', async () => {
-  const unitCosts = fc.integer({ min: 0, max: 1e14 - 1 }).map((value) => value / 1e4);
-  const property = fc.asyncProperty(unitCosts, async (unitCost) => {
+  const unitCostArbitrary = fc.integer({ min: 0, max: 1e14 - 1 }).map((value) => value / 1e4);
+  const property = fc.asyncProperty(unitCostArbitrary, async (unitCost) => {
     expect((await insertRecord(database, 'product', { unitCost })).unitCost).toBe(unitCost);
   });
 

@@ -96,7 +96,7 @@ test('the user’s categories are suggested first, without repeating a default',
   ]);
 });
 
-describe('a kept payment', () => {
+describe('retained income', () => {
   let report;
 
   beforeEach(async () => {

@@ -25,7 +25,7 @@ test('a loss is a negative profit', async () => {
   expect(await screen.findByLabelText('Profit: −€100.00')).toBeOnTheScreen();
 });
 
-test('a kept payment offers deletion instead of the editor', async () => {
+test('retained income offers deletion instead of the editor', async () => {
   const { clientId } = await insertCompletedVisit(database, { incomeDate: TODAY });
   await deleteRecords(database, 'client', [clientId], { isIncomeRetained: true });
   await renderScreen(database, 'Finance');

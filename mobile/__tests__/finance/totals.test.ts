@@ -9,22 +9,22 @@ import { deleteRecords } from '../../lib/repositories/deletion';
 import { getFinanceStatement } from '../../lib/repositories/financeStatement';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
-const dates = fc
+const dateArbitrary = fc
   .integer({ min: 0, max: 500 })
   .map((dayIndex) => convertToCalendarDate(new Date(2026, 9, 1 + dayIndex)));
 
-const entries = fc.record({
+const entryArbitrary = fc.record({
   kind: fc.constantFrom('visit', 'visit', 'retainedVisit', 'deletedVisit', 'income', 'expense'),
   cents: fc.oneof(fc.integer({ min: 1, max: 50_000 }), fc.integer({ min: 1, max: 1e12 - 1 })),
-  date: dates,
+  date: dateArbitrary,
   method: fc.constantFrom('cash', 'card', 'transfer'),
   category: fc.constantFrom('Rent', 'rent', 'Supplies; "misc", etc.'),
   procedureIds: fc.shuffledSubarray(['peel', 'mask', 'led']),
 });
 
-const scenarios = fc.record({
-  entries: fc.array(entries, { minLength: 5, maxLength: 25 }),
-  period: fc.tuple(dates, dates).map((pair) => ({ startDate: pair.sort()[0], endDate: pair[1] })),
+const scenarioArbitrary = fc.record({
+  entries: fc.array(entryArbitrary, { minLength: 5, maxLength: 25 }),
+  period: fc.tuple(dateArbitrary, dateArbitrary).map((pair) => ({ startDate: pair.sort()[0], endDate: pair[1] })),
 });
 
 async function insertEntry(database, { kind, cents, date, method, category, procedureIds }) {
@@ -61,7 +61,7 @@ async function runScenario({ entries, period }) {
 let statements;
 
 beforeAll(async () => {
-  statements = await Promise.all(fc.sample(scenarios, { seed: 20_270_317, numRuns: 60 }).map(runScenario));
+  statements = await Promise.all(fc.sample(scenarioArbitrary, { seed: 20_270_317, numRuns: 60 }).map(runScenario));
 });
 
 test('the totals are the sums of the period’s transactions', () =>

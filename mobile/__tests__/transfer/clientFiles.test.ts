@@ -68,7 +68,7 @@ describe('birth dates', () => {
     expect(await parseFile('client', `Name;DOB\nZoë;${text}`)).toMatchObject([{ birthDate: '1990-03-15' }]);
   });
 
-  test.each(['--07-09', '--0709', '1604-07-09', '9 July'])('%s gets no invented year', async (text) => {
+  test.each(['--07-09', '--0709', '1604-07-09', '9 July'])('%s is imported without a year', async (text) => {
     const clients = await parseFile('client', `Name,Birthday\nZoë,${text}`);
 
     expect(clients).toMatchObject([{ birthDate: null, notes: 'Birthday: 9 July' }]);

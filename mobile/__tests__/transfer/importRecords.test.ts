@@ -35,7 +35,7 @@ describe('duplicates', () => {
     expect(plan).toMatchObject({ newRows: [], existingRows: [{ rowNumber: 2 }] });
   });
 
-  test('a namesake with another phone is new, with a warning', async () => {
+  test('a client with the same name and another phone is new, with a warning', async () => {
     await insertRecord(database, 'client', { name: 'Zoë', phone: '0172 5550101' });
 
     const { newRows } = await planFile('client', 'Name,Phone\nZoë,0172 5550202', {}, database);

@@ -8,7 +8,7 @@ function selectDefaultIndexes(tags) {
 }
 
 describe('selectDefaultPair', () => {
-  test('takes the earliest before and the latest after', () => {
+  test('selects the earliest before and the latest after', () => {
     expect(
       selectDefaultIndexes([
         ['before', 'Lips'],
@@ -19,7 +19,7 @@ describe('selectDefaultPair', () => {
     ).toEqual([0, 3]);
   });
 
-  test('takes the zone with the latest after, among zones with both kinds', () => {
+  test('selects the zone with the latest after, among zones with both kinds', () => {
     const tags = [
       ['before', 'Lips'],
       ['before', 'Neck'],

@@ -22,8 +22,8 @@ export function getDragStepMinutes(slotMinutes: number): number {
 }
 
 /**
- * Where a block that started at `origin` lands. Within half a step it keeps its minute, even one off the grid. It runs
- * on the UI thread.
+ * The position of a block that is dragged from `origin`. Within half a step it keeps its minute, even one off the
+ * grid. It runs on the UI thread.
  */
 export function snapDragPosition(
   origin: GridPosition,

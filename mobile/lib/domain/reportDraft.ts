@@ -39,7 +39,7 @@ export function hasDraftChanges({ values, initialValues, amountText }: ReportDra
   return amountText !== null || JSON.stringify(values) !== JSON.stringify(initialValues);
 }
 
-/** The app never invents a dose, so the quantity and the batch start empty. */
+/** A dose is never prefilled, so the quantity and the batch start empty. */
 export function buildDraftUsage(id: string, product: Product): DraftUsage {
   return { id, productId: product.id, quantity: null, batch: null, unit: product.unit, unitCost: product.unitCost };
 }

@@ -41,7 +41,7 @@ export function roundDownToSlot(minuteOfDay: number, settings: PracticeSettings,
   return Math.max(0, firstSlotMinute + slotIndex * settings.slotMinutes);
 }
 
-/** The slot starts from `startMinute` until `endMinute`, thinned out to at least `minSpacingMinutes` apart. */
+/** The slot starts from `startMinute` until `endMinute`, spaced at least `minSpacingMinutes` apart. */
 export function listSlotMinutes(
   { startMinute, endMinute }: MinuteRange,
   slotMinutes: number,

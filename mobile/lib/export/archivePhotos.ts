@@ -20,7 +20,7 @@ export function createClientNameLookup({ client: clients }: PracticeRecords): (c
   return (clientId) => namesById.get(clientId) ?? '';
 }
 
-/** The id separates namesakes and avoids reserved names such as "CON". The sequence number makes each path unique. */
+/** The id distinguishes equal names and avoids reserved names such as "CON". The sequence number makes each path unique. */
 export async function assignPhotoPaths(records: PracticeRecords): Promise<ArchiveRecords> {
   const getClientName = createClientNameLookup(records);
   const photos = await mapInChunks(records.photo, (photo, index) => {

@@ -23,7 +23,7 @@ export async function embedPhotos(
 
   for (const [index, photo] of photos.entries()) {
     onProgress({ label: formatPhotoProgress(index, photos.length), fraction: index / photos.length });
-    // Offline, a cached thumbnail is better than a gap.
+    // Falls back to the cached thumbnail when the full size cannot be downloaded.
     const uri =
       (await resolveUri(photo)) ?? (await resolvePhotoUri(session, { ...photo, remotePath: null }, 'thumbnail'));
     const encodedPhoto = uri && (await encodePhoto(uri, sidePx));

@@ -1,2 +1,2 @@
-/** A fault of a file or of one row. Its message is shown to the user. */
+/** An error in a file or in one row. Its message is shown to the user. */
 export class ImportError extends Error {}

@@ -27,7 +27,7 @@ export const usePreferences = create<Preferences>()(
   }),
 );
 
-/** Resolves with the defaults in place when the storage is unreadable. */
+/** Resolves, keeping the defaults, when the storage is unreadable. */
 export async function loadPreferences(): Promise<void> {
   await usePreferences.persist.rehydrate();
 }

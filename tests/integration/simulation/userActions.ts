@@ -72,54 +72,54 @@ const APPOINTMENT_QUERY = 'SELECT * FROM appointments WHERE deletedAt IS NULL';
 
 /** `targetQuery` selects the rows for which the app offers the action. */
 export const USER_ACTIONS = {
-  addClient: { run: (context) => addRecord(context, 'client') },
-  addAllergy: { targetQuery: CLIENT_QUERY, run: addAllergy },
-  removeAllergy: { targetQuery: `${CLIENT_QUERY} AND allergies != ''`, run: removeAllergy },
-  editPhone: { targetQuery: CLIENT_QUERY, run: editPhone },
+  addClient: { runAction: (context) => addRecord(context, 'client') },
+  addAllergy: { targetQuery: CLIENT_QUERY, runAction: addAllergy },
+  removeAllergy: { targetQuery: `${CLIENT_QUERY} AND allergies != ''`, runAction: removeAllergy },
+  editPhone: { targetQuery: CLIENT_QUERY, runAction: editPhone },
   bookAppointment: {
     targetQuery: CLIENT_QUERY,
-    run: (context, { id }) => addRecord(context, 'appointment', { clientId: id }),
+    runAction: (context, { id }) => addRecord(context, 'appointment', { clientId: id }),
   },
   cancelAppointment: {
     targetQuery: `${APPOINTMENT_QUERY} AND status = 'scheduled'`,
-    run: ({ database }, { id }) => updateRecord(database, 'appointment', id, { status: 'cancelled' }),
+    runAction: ({ database }, { id }) => updateRecord(database, 'appointment', id, { status: 'cancelled' }),
   },
   completeVisit: {
     targetQuery: `${APPOINTMENT_QUERY} AND status != 'cancelled'`,
-    run: (context, { id, clientId }) => saveReport(context, { clientId, appointmentId: id }),
+    runAction: (context, { id, clientId }) => saveReport(context, { clientId, appointmentId: id }),
   },
-  recordWalkIn: { targetQuery: CLIENT_QUERY, run: (context, { id }) => saveReport(context, { clientId: id }) },
+  recordWalkIn: { targetQuery: CLIENT_QUERY, runAction: (context, { id }) => saveReport(context, { clientId: id }) },
   deleteClient: {
     targetQuery: CLIENT_QUERY,
-    run: (context, { id }) => deleteRecord(context, 'client', id, { isIncomeRetained: context.isIncomeRetained }),
+    runAction: (context, { id }) => deleteRecord(context, 'client', id, { isIncomeRetained: context.isIncomeRetained }),
   },
   deleteAppointment: {
     targetQuery: `${APPOINTMENT_QUERY} AND status != 'completed'`,
-    run: (context, { id }) => deleteRecord(context, 'appointment', id),
+    runAction: (context, { id }) => deleteRecord(context, 'appointment', id),
   },
   deleteReport: {
     targetQuery: 'SELECT * FROM visitReports WHERE deletedAt IS NULL',
-    run: (context, { id }) => deleteRecord(context, 'visitReport', id),
+    runAction: (context, { id }) => deleteRecord(context, 'visitReport', id),
   },
   deletePhoto: {
     targetQuery: 'SELECT * FROM photos WHERE deletedAt IS NULL',
-    run: (context, { id }) => deleteRecord(context, 'photo', id),
+    runAction: (context, { id }) => deleteRecord(context, 'photo', id),
   },
   deleteRetainedIncome: {
     targetQuery: 'SELECT * FROM visitReports WHERE deletedAt IS NOT NULL AND isIncomeRetained',
-    run: ({ database }, { id }) => setIncomeRetained(database, id, false),
+    runAction: ({ database }, { id }) => setIncomeRetained(database, id, false),
   },
-  undoLastDeletion: { run: undoLastDeletion },
+  undoLastDeletion: { runAction: undoLastDeletion },
 };
 
 /** Does nothing when the device has no row that the action applies to. */
 export async function runUserAction(device, model, { actionName, targetIndex = 0, hasSyncInForm = false, ...options }) {
   const { database } = device;
-  const { targetQuery, run } = USER_ACTIONS[actionName];
+  const { targetQuery, runAction } = USER_ACTIONS[actionName];
   const waitInForm = () => (hasSyncInForm ? device.runSyncCycle() : undefined);
   const context = { ...options, database, device, model, waitInForm };
-  if (!targetQuery) return run(context);
+  if (!targetQuery) return runAction(context);
 
   const targets = await database.getAll(`${targetQuery} ORDER BY id`);
-  if (targets.length > 0) await run(context, targets[targetIndex % targets.length]);
+  if (targets.length > 0) await runAction(context, targets[targetIndex % targets.length]);
 }
