@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { updateSyncMetadata } from '../../lib/database/syncMetadata';
 import { findSettings } from '../../lib/repositories/settings';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderAccount } from '../support/renderScreen';
 import { createTestDatabase } from '../support/testDatabase';
+
+installDeviceClock();
 
 let database;
 beforeEach(async () => {

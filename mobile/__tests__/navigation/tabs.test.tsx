@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { createTestDatabase } from '../support/testDatabase';
+
+installDeviceClock();
 
 test.each(['Calendar', 'Clients', 'Library', 'Finance'])('the %s tab has the Settings button', async (tabName) => {
   await renderScreen(await createTestDatabase(), tabName);
