@@ -1,4 +1,4 @@
-/* global afterEach, jest */
+/* global afterAll, afterEach, jest */
 const nodeTimers = require('node:timers');
 require('react-native-gesture-handler/jestSetup');
 
@@ -57,3 +57,13 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   clearTimeout: nodeTimers.clearTimeout,
   clearInterval: nodeTimers.clearInterval,
 });
+
+// BarChart starts an animation from a timer and cancels neither on unmount, which would also keep the worker alive.
+const timers = [];
+const { setTimeout: startTimer } = globalThis;
+globalThis.setTimeout = (...timerArguments) => {
+  const timer = startTimer(...timerArguments);
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach(nodeTimers.clearTimeout));
