@@ -1,4 +1,4 @@
-type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Returns a function that runs tasks one at a time, in call order. A failed task does not stop the next. */
 export function createTaskQueue(): EnqueueTask {
