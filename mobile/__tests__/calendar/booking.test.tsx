@@ -1,17 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { findRecord } from '../../lib/database/recordRows';
 import { dismissAllToasts } from '../../lib/stores/toastStore';
+import { installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 import { buildInstant, buildTime } from './scheduleFixtures';
-import { enterText, flushQueries, pickDateTime, pressControl, setDeviceTime } from './screenActions';
+import { enterText, flushQueries, pickDateTime, pressControl } from './screenActions';
+
+installDeviceClock();
 
 let database;
 let anna;
 let peel;
 
 beforeEach(async () => {
-  setDeviceTime(buildTime('08:30'));
   dismissAllToasts();
   database = await createTestDatabase();
   anna = await insertRecord(database, 'client', { name: 'Anna Petrova', phone: '+44 7700 900123' });
@@ -23,8 +25,6 @@ beforeEach(async () => {
   });
   await insertRecord(database, 'procedure', { name: 'Cleansing', durationMin: 30, price: 50 });
 });
-
-afterEach(() => jest.useRealTimers());
 
 function insertAppointment(overrides = {}) {
   const fields = {
@@ -43,10 +43,9 @@ async function listStatuses() {
 }
 
 async function openDetail({ id }) {
-  const rendered = await renderScreen(database, 'AppointmentDetail', { appointmentId: id });
+  await renderScreen(database, 'AppointmentDetail', { appointmentId: id });
   await screen.findByText('Total');
   await flushQueries();
-  return rendered;
 }
 
 describe('new appointment', () => {
@@ -105,7 +104,7 @@ describe('new appointment', () => {
     expect(await screen.findByRole('button', { name: 'Change client' })).toBeOnTheScreen();
   });
 
-  test('shows a series’ clash before saving all of its dates', async () => {
+  test('shows a series’ conflict before saving all of its dates', async () => {
     await insertAppointment({ start: buildInstant('09:00', 31) });
     await openEditor();
     await pressControl('Anna Petrova');
@@ -180,7 +179,7 @@ describe('appointment detail', () => {
   test.each([
     ['Mark no-show', 'No-show'],
     ['Cancel appointment', 'Cancelled'],
-  ])('ignores the second tap of a double tap on %s, which lands on Delete', async (actionName, statusLabel) => {
+  ])('ignores the second tap of a double tap on %s, which targets Delete', async (actionName, statusLabel) => {
     const appointment = await insertAppointment();
     await openDetail(appointment);
     const frozenClock = jest.replaceProperty(globalThis, 'performance', { ...performance, now: () => 0 });
@@ -194,9 +193,9 @@ describe('appointment detail', () => {
   });
 
   test('warns before rebooking into a time that has been taken', async () => {
-    const cancelled = await insertAppointment({ status: 'cancelled' });
+    const cancelledAppointment = await insertAppointment({ status: 'cancelled' });
     await insertAppointment();
-    await openDetail(cancelled);
+    await openDetail(cancelledAppointment);
 
     await pressControl('Rebook');
     expect(await screen.findByText('Overlaps Anna Petrova, 10:00 – 10:45')).toBeOnTheScreen();
@@ -240,7 +239,7 @@ describe('appointment detail', () => {
     expect(await screen.findByText('Booked for Wed, 31 Mar at 09:00')).toBeOnTheScreen();
   });
 
-  test('notes when a reminder was opened', async () => {
+  test('records when a reminder was opened', async () => {
     await openDetail(await insertAppointment());
 
     await pressControl('Send reminder');

@@ -1,11 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { convertToCalendarDate } from '../../lib/domain/dates';
 import { deleteRecords } from '../../lib/repositories/deletion';
+import { DEVICE_TIME, installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
-import { pressButton } from '../support/screenActions';
+import { pressControl } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
-const today = convertToCalendarDate(new Date());
+installDeviceClock();
+
+const TODAY = convertToCalendarDate(DEVICE_TIME);
 
 let database;
 
@@ -14,31 +17,31 @@ beforeEach(async () => {
 });
 
 test('a loss is a negative profit', async () => {
-  await insertRecord(database, 'transaction', { type: 'income', amount: 20, date: today });
-  await insertRecord(database, 'transaction', { type: 'expense', amount: 120, date: today });
+  await insertRecord(database, 'transaction', { type: 'income', amount: 20, date: TODAY });
+  await insertRecord(database, 'transaction', { type: 'expense', amount: 120, date: TODAY });
 
   await renderScreen(database, 'Finance');
 
   expect(await screen.findByLabelText('Profit: −€100.00')).toBeOnTheScreen();
 });
 
-test('a kept payment offers deletion instead of the editor', async () => {
-  const { clientId } = await insertCompletedVisit(database, { incomeDate: today });
+test('retained income offers deletion instead of the editor', async () => {
+  const { clientId } = await insertCompletedVisit(database, { incomeDate: TODAY });
   await deleteRecords(database, 'client', [clientId], { isIncomeRetained: true });
   await renderScreen(database, 'Finance');
 
-  await pressButton(/Services/);
-  await pressButton('Delete payment');
+  await pressControl(/Services/);
+  await pressControl('Delete payment');
 
   expect(await screen.findByLabelText('Income: €0.00')).toBeOnTheScreen();
 });
 
 test('the PDF omits client names by default', async () => {
-  await insertCompletedVisit(database, { amountPaid: 130, incomeDate: today });
+  await insertCompletedVisit(database, { amountPaid: 130, incomeDate: TODAY });
   const { adapters } = await renderScreen(database, 'Finance');
 
-  await pressButton('Export');
-  await pressButton('Share PDF');
+  await pressControl('Export');
+  await pressControl('Share PDF');
 
   const [, markup] = adapters.sharing.sharePdf.mock.calls[0];
   expect(markup).toContain('+€130.00');
@@ -53,7 +56,7 @@ test.each([
   await renderScreen(database, 'TransactionEditor', {});
 
   await userEvent.paste(await screen.findByLabelText('Amount'), amountText);
-  await pressButton('Save transaction');
+  await pressControl('Save transaction');
 
   expect(await screen.findByRole('alert', { name: expectedMessage })).toBeOnTheScreen();
 });

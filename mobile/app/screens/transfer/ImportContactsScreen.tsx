@@ -11,9 +11,9 @@ import { StackHeader } from '../../../components/ui/StackHeader';
 import { useAdapters } from '../../../contexts/AdaptersContext';
 import { useAsyncHandler } from '../../../hooks/useAsyncHandler';
 import { useDeviceContacts } from '../../../hooks/useDeviceContacts';
-import { useSourceLoader } from '../../../hooks/useImport';
+import { useSourceLoader } from '../../../hooks/useImportSource';
 import { formatCount } from '../../../lib/domain/labels';
-import { assertRowCount } from '../../../lib/import/importError';
+import { assertRowCount } from '../../../lib/import/importLimits';
 import { ImportFlow } from './ImportFlow';
 
 const LIMITED_ACCESS_MESSAGE = { text: 'You’ve shared only some of your contacts.' };
