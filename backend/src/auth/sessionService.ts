@@ -1,14 +1,13 @@
-import { createHash, randomBytes, subtle } from 'node:crypto';
-import { jwtVerify, SignJWT } from 'jose';
+import { createHash, createSecretKey, randomBytes } from 'node:crypto';
+import jwt from 'jsonwebtoken';
 import type { Dependencies } from '../dependencies.js';
 import { HttpError } from '../http/httpError.js';
 import type { Tokens } from './authSchemas.js';
 import type { AuthenticatedAccount, Session } from './sessionRepository.js';
 
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
+const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * 60 * 60 * 1000;
 const JWT_ALGORITHM = 'HS256';
-const HMAC_ALGORITHM = { name: 'HMAC', hash: 'SHA-256' };
 
 export interface SessionService {
   startSession(accountId: string): Promise<Tokens>;
@@ -28,27 +27,27 @@ function hashToken(token: string): string {
 
 export function createSessionService({ repositories, jwtSecret, getCurrentTime }: Dependencies): SessionService {
   const { sessions } = repositories;
-  // Given any other key type, jose imports the key again for each token.
-  const signingKey = subtle.importKey('raw', Buffer.from(jwtSecret), HMAC_ALGORITHM, false, ['sign', 'verify']);
+  // Given a string, the library imports the key again for each token.
+  const signingKey = createSecretKey(Buffer.from(jwtSecret));
 
-  function getExpirationTime(lifetimeMs: number): Date {
-    return new Date(getCurrentTime().getTime() + lifetimeMs);
+  function getRefreshTokenExpiration(): Date {
+    return new Date(getCurrentTime().getTime() + REFRESH_TOKEN_LIFETIME_MS);
   }
 
-  async function issueTokens(session: Session, refreshToken: string): Promise<Tokens> {
-    const accessToken = await new SignJWT({ sid: session.id })
-      .setProtectedHeader({ alg: JWT_ALGORITHM })
-      .setSubject(session.accountId)
-      .setExpirationTime(getExpirationTime(ACCESS_TOKEN_LIFETIME_MS))
-      .sign(await signingKey);
-    return { accessToken, refreshToken, accountId: session.accountId };
+  function getCurrentSeconds(): number {
+    return Math.floor(getCurrentTime().getTime() / 1000);
   }
 
-  async function decodeSessionId(accessToken: string): Promise<string> {
+  function issueTokens({ id, accountId }: Session, refreshToken: string): Tokens {
+    const claims = { sid: id, sub: accountId, exp: getCurrentSeconds() + ACCESS_TOKEN_LIFETIME_SECONDS };
+    const accessToken = jwt.sign(claims, signingKey, { algorithm: JWT_ALGORITHM, noTimestamp: true });
+    return { accessToken, refreshToken, accountId };
+  }
+
+  function decodeSessionId(accessToken: string): string {
     try {
-      const options = { algorithms: [JWT_ALGORITHM], currentDate: getCurrentTime() };
-      const { payload } = await jwtVerify<{ sid: string }>(accessToken, await signingKey, options);
-      return payload.sid;
+      const options: jwt.VerifyOptions = { algorithms: [JWT_ALGORITHM], clockTimestamp: getCurrentSeconds() };
+      return (jwt.verify(accessToken, signingKey, options) as { sid: string }).sid;
     } catch (cause) {
       throw new HttpError('unauthorized', 'accessToken: invalid or expired', { cause });
     }
@@ -57,7 +56,7 @@ export function createSessionService({ repositories, jwtSecret, getCurrentTime }
   return {
     async startSession(accountId) {
       const refreshToken = generateRefreshToken();
-      const expiresAt = getExpirationTime(REFRESH_TOKEN_LIFETIME_MS);
+      const expiresAt = getRefreshTokenExpiration();
       const session = await sessions.createSession(accountId, hashToken(refreshToken), expiresAt);
       return issueTokens(session, refreshToken);
     },
@@ -68,7 +67,7 @@ export function createSessionService({ repositories, jwtSecret, getCurrentTime }
         tokenHash: hashToken(refreshToken),
         successorTokenHash: hashToken(successorToken),
         currentTime: getCurrentTime(),
-        expiresAt: getExpirationTime(REFRESH_TOKEN_LIFETIME_MS),
+        expiresAt: getRefreshTokenExpiration(),
       });
       if (session) return issueTokens(session, successorToken);
 
@@ -82,7 +81,7 @@ export function createSessionService({ repositories, jwtSecret, getCurrentTime }
     },
 
     async verifyAccessToken(accessToken) {
-      const account = await sessions.findSessionAccount(await decodeSessionId(accessToken));
+      const account = await sessions.findSessionAccount(decodeSessionId(accessToken));
       if (!account) throw new HttpError('unauthorized', 'accessToken: revoked');
       return account;
     },
