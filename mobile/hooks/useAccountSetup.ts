@@ -5,7 +5,7 @@ import { DEFAULT_SETTINGS, findSettings } from '../lib/repositories/settings';
 import type { PracticeSettings } from '../types/records';
 import { useDatabaseQuery } from './useDatabaseQuery';
 
-export interface AccountSetup {
+interface AccountSetup {
   /**
    * - awaitingFirstPage: nothing is known about the account yet.
    * - downloading: records have arrived, but the settings have not; the app runs on read-only defaults.

@@ -15,13 +15,10 @@ export function useFinanceOverview(period: Period, today: string): UseQueryResul
     queryKey: ['financeOverview', period, today],
     tables: ['transactions', 'visitReports', 'productUsages', 'procedures'],
     runQuery: (database) =>
-      database.runTransaction(async (database) => {
-        const [summary, profitChange] = await Promise.all([
-          getFinanceSummary(database, period),
-          getProfitChange(database, period, today),
-        ]);
-        return { summary, profitChange };
-      }),
+      database.runTransaction(async (database) => ({
+        summary: await getFinanceSummary(database, period),
+        profitChange: await getProfitChange(database, period, today),
+      })),
     keepsPreviousData: true,
     tabName: 'Finance',
   });

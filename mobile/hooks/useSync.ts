@@ -14,7 +14,7 @@ export function useSyncMetadata(): UseQueryResult<SyncMetadata> {
   return useDatabaseQuery({ queryKey: ['syncMetadata'], tables: ['syncMetadata'], runQuery: getSyncMetadata });
 }
 
-export interface PullToRefresh {
+interface PullToRefresh {
   refreshing: boolean;
   onRefresh(): void;
 }

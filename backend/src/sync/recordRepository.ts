@@ -11,7 +11,7 @@ export interface RecordChange {
 }
 
 /** The records of one account, while its lock is held. */
-export interface LockedRecords {
+interface LockedRecords {
   /** The usage when the lock was acquired. */
   usage: StorageUsage;
   findRecords(keys: RecordKey[]): Promise<StoredRecord[]>;

@@ -23,6 +23,13 @@ export function defineAccountTests(test, expect) {
     expect((await server.request.get('/sync/pull').auth(alteredToken, { type: 'bearer' })).status).toBe(401);
   });
 
+  test('an unsigned token gets a 401', async ({ server, account }) => {
+    const [, payload] = account.accessToken.split('.');
+    const unsignedToken = `${Buffer.from('{"alg":"none"}').toString('base64url')}.${payload}.`;
+
+    expect((await server.request.get('/sync/pull').auth(unsignedToken, { type: 'bearer' })).status).toBe(401);
+  });
+
   test('another account pulls nothing', async ({ server, account }) => {
     await account.pushRecords([buildRecord('client')]);
 

@@ -27,6 +27,14 @@ export function defineSyncTests(test, expect) {
     expect(records).toMatchObject([{ phone: '555', notes: 'Dry skin', updatedAt: getTimestamp(2) }]);
   });
 
+  test('a large pull is compressed', async ({ account }) => {
+    await account.pushRecords([buildRecord('client', { notes: 'Dry skin. '.repeat(500) })]);
+
+    const response = await account.request.get('/sync/pull').set('Accept-Encoding', 'gzip');
+
+    expect(response.headers['content-encoding']).toBe('gzip');
+  });
+
   test('a repeated push does not advance the cursor', async ({ account }) => {
     const records = [
       editRecord(buildRecord('client'), 1, { allergies: 'Latex' }, ['allergies:Latex']),

@@ -9,6 +9,8 @@ import {
 } from '../../lib/repositories/appointments';
 import { listRankedProcedureIds, listRecentClients } from '../../lib/repositories/bookingSuggestions';
 import { deleteRecords } from '../../lib/repositories/deletion';
+import { openReportDraft } from '../../lib/repositories/openReportDraft';
+import { listClientDrafts, storeDraft } from '../../lib/repositories/reportDrafts';
 import { checkBooking, getSchedule, listOverdueAppointments } from '../../lib/repositories/schedule';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 import { buildInstant, buildSettings, buildTime } from './scheduleFixtures';
@@ -63,6 +65,16 @@ describe('updateBooking', () => {
     expect(await listAppointments()).toMatchObject([{ remindedAt: expectedRemindedAt }]);
   });
 
+  test('moves the unfinished report to the new client', async () => {
+    const appointment = await insertRecord(database, 'appointment', { clientId: 'anna' });
+    const draft = await openReportDraft(database, { clientId: 'anna', appointmentId: appointment.id });
+    await storeDraft(database, { ...draft, amountText: '95' });
+
+    await updateBooking(database, appointment, buildBooking({ client: { id: 'maria' } }));
+
+    expect(await listClientDrafts(database, 'maria')).toMatchObject([{ clientId: 'maria', amountText: '95' }]);
+  });
+
   test('keeps a start that sync changed while the form was open', async () => {
     const appointment = await insertRecord(database, 'appointment', { clientId: 'anna' });
     await updateRecord(database, 'appointment', appointment.id, { start: buildInstant('15:00') });
@@ -93,6 +105,21 @@ test.each([
 test('an appointment outside a series has no following appointments', async () => {
   const appointment = await insertRecord(database, 'appointment', { start: buildInstant('10:00') });
   await insertRecord(database, 'appointment', { start: buildInstant('10:00', 24) });
+
+  expect(await listFollowingAppointmentIds(database, appointment)).toEqual([]);
+});
+
+test('an occurrence that was given to another client does not follow in the series', async () => {
+  const appointment = await insertRecord(database, 'appointment', {
+    clientId: 'anna',
+    seriesId: 'series',
+    start: buildInstant('10:00'),
+  });
+  await insertRecord(database, 'appointment', {
+    clientId: 'maria',
+    seriesId: 'series',
+    start: buildInstant('10:00', 24),
+  });
 
   expect(await listFollowingAppointmentIds(database, appointment)).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { createSettings, findSettings } from '../../lib/repositories/settings';
 import { updatePreferences } from '../../lib/stores/preferencesStore';
 import { dismissAllToasts } from '../../lib/stores/toastStore';
@@ -52,6 +52,19 @@ describe('calendar', () => {
     await pressControl('Friday 19 March, 1 visit');
 
     expect(await screen.findByLabelText('Expected: €130')).toBeOnTheScreen();
+  });
+
+  test('a week that spans two months counts the visits of both', async () => {
+    await insertAppointmentOn(29);
+    await insertRecord(database, 'appointment', { clientId: anna.id, start: new Date(2027, 3, 4, 10).toISOString() });
+    await renderScreen(database, 'Calendar');
+
+    await pressControl(/go to date/);
+    await pressControl('+2 weeks');
+
+    const weekStrip = within(screen.getByLabelText('Days of the week', { includeHiddenElements: true }));
+    const days = await weekStrip.findAllByLabelText(/, 1 visit$/, { includeHiddenElements: true });
+    expect(days).toHaveLength(2);
   });
 
   test('only today has the current-time line', async () => {

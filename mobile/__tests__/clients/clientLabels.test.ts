@@ -1,4 +1,4 @@
-import { describeBirthday, describeOverduePeriod, describeVisits } from '../../lib/domain/clientLabels';
+import { describeBirthday, describeOverduePeriod, describeVisits, getFirstName } from '../../lib/domain/clientLabels';
 
 test.each([
   [0, 'Due today'],
@@ -17,3 +17,10 @@ test('describes a birthday on the next day as "Tomorrow"', () => {
 test('describes a client without visits', () => {
   expect(describeVisits(null, 0)).toBe('No visits yet');
 });
+
+test.each(['Anna', 'Anna Lee', 'Lee, Anna', 'Dr. Anna Lee', 'Anna Lee, MD'])(
+  'the first name of "%s" is Anna',
+  (name) => {
+    expect(getFirstName(name)).toBe('Anna');
+  },
+);

@@ -73,6 +73,18 @@ describe('a client whose 28-day peel was 40 days ago', () => {
     expect(await findDueBack()).toBeUndefined();
   });
 
+  test('is not due while yesterday’s appointment awaits its report', async () => {
+    await insertRecord(database, 'appointment', { clientId: client.id, start: subDays(TODAY, 1).toISOString() });
+
+    expect(await findDueBack()).toBeUndefined();
+  });
+
+  test('stays due with an unreported appointment from before that peel', async () => {
+    await insertRecord(database, 'appointment', { clientId: client.id, start: subDays(TODAY, 90).toISOString() });
+
+    expect(await findDueBack()).toMatchObject({ overdueDayCount: 12 });
+  });
+
   test('stays due with a cancelled appointment', async () => {
     const start = addDays(TODAY, 3).toISOString();
     await insertRecord(database, 'appointment', { clientId: client.id, start, status: 'cancelled' });

@@ -1,5 +1,6 @@
 import { MIGRATIONS } from '../../lib/database/migrations';
 import { openDatabase } from '../../lib/database/openDatabase';
+import { listProductBatches } from '../../lib/repositories/productBatches';
 import { createTestConnection, createTestDatabase, insertRecord } from '../support/testDatabase';
 
 function runFailingTransaction(database) {
@@ -50,6 +51,17 @@ describe('migrations', () => {
     const database = await openDatabase(connection, context, [...MIGRATIONS, 'ALTER TABLE clients ADD nickname TEXT']);
 
     expect(await database.getAll('SELECT name, nickname FROM clients')).toEqual([{ name: 'Anna', nickname: null }]);
+  });
+
+  test('a database of schema 1 lists its batches after the upgrade', async () => {
+    const connection = await createTestConnection();
+    const oldDatabase = await openDatabase(connection, context, MIGRATIONS.slice(0, 1));
+    const report = await insertRecord(oldDatabase, 'visitReport');
+    await insertRecord(oldDatabase, 'productUsage', { reportId: report.id, productId: 'peel', batch: 'GL-1' });
+
+    const database = await openDatabase(connection, context);
+
+    expect(await listProductBatches(database, 'peel')).toMatchObject([{ batch: 'GL-1', clientCount: 1 }]);
   });
 
   test('a database from a newer app version is refused', async () => {

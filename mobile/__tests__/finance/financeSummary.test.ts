@@ -83,6 +83,13 @@ test('a smaller loss is a positive change', async () => {
   expect((await getProfitChange(database, MARCH, '2027-03-17')).percentage).toBe(50);
 });
 
+test('the category of retained income is not suggested', async () => {
+  const { clientId } = await insertCompletedVisit(database);
+  await deleteRecords(database, 'client', [clientId], { isIncomeRetained: true });
+
+  expect(await listCategorySuggestions(database, 'income')).not.toContain('Services');
+});
+
 test('the user’s categories are suggested first, without repeating a default', async () => {
   for (const category of ['Laundry', 'Laundry', 'rent']) await insertTransaction({ type: 'expense', category });
 

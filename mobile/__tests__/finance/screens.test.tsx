@@ -3,7 +3,7 @@ import { convertToCalendarDate } from '../../lib/domain/dates';
 import { deleteRecords } from '../../lib/repositories/deletion';
 import { DEVICE_TIME, installDeviceClock } from '../support/deviceClock';
 import { renderScreen } from '../support/renderScreen';
-import { pressControl } from '../support/screenActions';
+import { changeAppState, pressControl } from '../support/screenActions';
 import { createTestDatabase, insertCompletedVisit, insertRecord } from '../support/testDatabase';
 
 installDeviceClock();
@@ -34,6 +34,16 @@ test('retained income offers deletion instead of the editor', async () => {
   await pressControl('Delete payment');
 
   expect(await screen.findByLabelText('Income: €0.00')).toBeOnTheScreen();
+});
+
+test('the current month advances while the app stays open', async () => {
+  await renderScreen(database, 'Finance');
+  await screen.findByText('March 2027');
+
+  jest.setSystemTime(new Date(2027, 3, 1, 8));
+  await changeAppState('active');
+
+  expect(await screen.findByText('April 2027')).toBeOnTheScreen();
 });
 
 test('the PDF omits client names by default', async () => {

@@ -11,3 +11,10 @@ test.each(['Calendar', 'Clients', 'Library', 'Finance'])('the %s tab has the Set
   expect(await screen.findByRole('tab', { name: tabName })).toBeSelected();
   expect(await screen.findByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
+
+test('the Clients and Finance tabs mount behind the calendar', async () => {
+  await renderScreen(await createTestDatabase(), 'Calendar');
+
+  expect(await screen.findByText('No clients yet', { includeHiddenElements: true })).not.toBeVisible();
+  expect(await screen.findByText('Profit', { includeHiddenElements: true })).not.toBeVisible();
+});

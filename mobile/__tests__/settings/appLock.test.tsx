@@ -1,10 +1,11 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
-import { AppState, Text } from 'react-native';
+import { Text } from 'react-native';
 import { AppProviders } from '../../app/AppProviders';
 import { runExternalActivity } from '../../lib/adapters/externalActivity';
 import { useAppLock } from '../../lib/stores/appLockStore';
 import { confirmDiscard } from '../../lib/stores/confirmationStore';
 import { updatePreferences } from '../../lib/stores/preferencesStore';
+import { changeAppState } from '../support/screenActions';
 import { createTestAdapters } from '../support/testAdapters';
 
 /** The first prompt has `isFirstPromptPassed` as its result, and later prompts are cancelled. */
@@ -22,10 +23,6 @@ async function renderLockedApp({ isFirstPromptPassed = true, hasPasscode = true 
   );
   await act(async () => {});
   return deviceAuthentication;
-}
-
-function changeAppState(appState) {
-  return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
 }
 
 async function cycleAppState() {
@@ -64,6 +61,15 @@ test('returning from the camera does not lock it', async () => {
   await runExternalActivity(cycleAppState);
 
   expect(queryContent()).toBeOnTheScreen();
+});
+
+test('being destroyed behind the camera locks it', async () => {
+  await renderLockedApp();
+  await runExternalActivity(() => changeAppState('background'));
+
+  await screen.unmountAsync();
+
+  expect(useAppLock.getState().isAuthenticated).toBe(false);
 });
 
 test('a phone whose passcode was removed is not locked out', async () => {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 export async function pressControl(name, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
@@ -11,4 +12,8 @@ export async function pressControl(name, role = 'button') {
 export async function layOutPhotoArea() {
   const layout = { x: 0, y: 0, width: 360, height: 440 };
   fireEvent(await screen.findByTestId('measured-area'), 'layout', { nativeEvent: { layout } });
+}
+
+export function changeAppState(appState) {
+  return act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
 }

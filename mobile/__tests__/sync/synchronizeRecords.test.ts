@@ -106,6 +106,17 @@ describe('pull', () => {
     expect((await getClient()).name).toBe('Remote');
   });
 
+  test('replaces a synced row when only a field’s timestamp differs', async () => {
+    const fieldUpdatedAt = { name: client.updatedAt };
+    api.pullRecords.mockResolvedValue(
+      buildPullResponse({ records: [{ ...client, recordType: 'client', fieldUpdatedAt }] }),
+    );
+
+    await synchronizeRecords(database, api);
+
+    expect((await getClient()).fieldUpdatedAt).toEqual(fieldUpdatedAt);
+  });
+
   test('skips a pending row', async () => {
     api.pullRecords.mockImplementation(() => renameClient('Local').then(buildRemotePage));
 
@@ -140,6 +151,32 @@ describe('pull', () => {
     await synchronizeRecords(skewedDatabase, api);
 
     expect((await getSyncMetadata(skewedDatabase)).serverOffsetMs).toBe(-3_600_000);
+  });
+});
+
+describe('a record that equals its row', () => {
+  async function listChangedTables() {
+    const listener = jest.fn();
+    database.subscribeToCommits(listener);
+    await synchronizeRecords(database, api);
+    return listener.mock.calls.flatMap(([changedTables]) => [...changedTables]);
+  }
+
+  test('marks the pushed row as synced', async () => {
+    await synchronizeRecords(database, api);
+
+    expect(await getClient()).toEqual({ ...client, syncState: 'synced' });
+  });
+
+  test('reports only a change of sync state after a push', async () => {
+    expect(new Set(await listChangedTables())).toEqual(new Set(['syncState', 'syncMetadata']));
+  });
+
+  test('reports no change of its table after a pull', async () => {
+    await synchronizeRecords(database, api);
+    api.pullRecords.mockResolvedValue(buildPullResponse({ records: [{ ...client, recordType: 'client' }] }));
+
+    expect(await listChangedTables()).not.toContain('clients');
   });
 });
 

@@ -151,3 +151,14 @@ test.each([
 ])('the allergy mention of %j is %j', (notes, expectedMention) => {
   expect(findAllergyMention(notes)).toBe(expectedMention);
 });
+
+test.each([
+  ['None', ''],
+  ['N/A', ''],
+  ['-', ''],
+  ['No known allergies.', ''],
+  ['Unknown', 'Unknown'],
+  ['None except latex', 'None except latex'],
+])('the allergies cell "%s" is stored as "%s"', async (cell, expectedAllergies) => {
+  expect(await parseFile('client', `Name,Allergies\nZoë,${cell}`)).toMatchObject([{ allergies: expectedAllergies }]);
+});

@@ -35,6 +35,18 @@ describe('duplicates', () => {
     expect(plan).toMatchObject({ newRows: [], existingRows: [{ rowNumber: 2 }] });
   });
 
+  test.each([
+    ['Lidocaine,Warfarin,', 'Lidocaine\nWarfarin'],
+    [',,Allergic to nickel', 'Allergic to nickel'],
+    ['LATEX,,', undefined],
+  ])('with latex stored, the health cells "%s" are missing %j', async (cells, expectedText) => {
+    await insertRecord(database, 'client', { name: 'Zoë', allergies: 'Latex, iodine' });
+
+    const plan = await planFile('client', `Name,Allergies,Contraindications,Notes\nZoë,${cells}`, {}, database);
+
+    expect(plan.existingRows[0].missingHealthText).toBe(expectedText);
+  });
+
   test('a client with the same name and another phone is new, with a warning', async () => {
     await insertRecord(database, 'client', { name: 'Zoë', phone: '0172 5550101' });
 

@@ -41,6 +41,15 @@ function buildContact(name) {
 }
 
 describe('a file', () => {
+  test('an existing client’s new allergy is announced above the new clients', async () => {
+    await insertRecord(database, 'client', { name: 'Zoë' });
+    await chooseFile('Name,Allergies\nZoë,Lidocaine\nMaria,');
+
+    await pressControl('Show');
+
+    expect(await screen.findByText('Not on her card: Lidocaine')).toBeOnTheScreen();
+  });
+
   test('one tap copies an allergy from the notes', async () => {
     await chooseFile('Name,Notes\nZoë,Allergic to latex');
 

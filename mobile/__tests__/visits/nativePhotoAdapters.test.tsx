@@ -38,6 +38,19 @@ describe('nativePhotoPicker', () => {
     expect(await nativePhotoPicker.pickFromGallery(20)).toEqual(PICKED_IMAGES);
   });
 
+  test('asks for a restart when an earlier launch that never settled blocks the picker', async () => {
+    let settleFirstLaunch;
+    ImagePicker.launchCameraAsync.mockReturnValueOnce(new Promise((resolve) => (settleFirstLaunch = resolve)));
+    ImagePicker.launchCameraAsync.mockResolvedValueOnce(CANCELLED_RESULT);
+    const firstLaunch = nativePhotoPicker.takePhoto();
+
+    const result = await nativePhotoPicker.takePhoto();
+    settleFirstLaunch(CANCELLED_RESULT);
+    await firstLaunch;
+
+    expect(result).toBe('requiresRestart');
+  });
+
   test('limits the gallery selection', async () => {
     ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce(CANCELLED_RESULT);
 

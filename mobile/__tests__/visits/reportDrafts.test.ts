@@ -1,4 +1,5 @@
 import { updateRecord } from '../../lib/database/writeRecords';
+import { deleteRecords } from '../../lib/repositories/deletion';
 import { openReportDraft } from '../../lib/repositories/openReportDraft';
 import { clearPickerTarget, findDraft, setPickerTarget, updateDraft } from '../../lib/repositories/reportDrafts';
 import { findPreviousVisit, getLastUsage } from '../../lib/repositories/visitReports';
@@ -41,6 +42,25 @@ describe('openReportDraft', () => {
     await changeNotes(await openReportDraft(database, { clientId }), 'Walk-in');
 
     expect((await openReportDraft(database, { clientId })).values.notes).toBe('Walk-in');
+  });
+
+  test('follows an appointment that sync gave to another client', async () => {
+    const draft = await openAppointmentDraft(database);
+    await changeNotes(draft, 'Redness');
+    await updateRecord(database, 'appointment', draft.appointmentId, { clientId: 'maria' });
+
+    expect(await openReportDraft(database, draft)).toMatchObject({ clientId: 'maria', values: { notes: 'Redness' } });
+  });
+
+  test('gives the edits of a deleted report to the appointment’s current client', async () => {
+    const { id: reportId, clientId } = await insertCompletedVisit(database);
+    await changeNotes(await openReportDraft(database, { clientId, reportId }), 'Redness');
+    await deleteRecords(database, 'visitReport', [reportId]);
+    await updateRecord(database, 'appointment', reportId, { clientId: 'maria' });
+
+    const draft = await openReportDraft(database, { clientId, reportId });
+
+    expect(draft).toMatchObject({ clientId: 'maria', values: { notes: 'Redness' } });
   });
 
   test('follows an appointment that was moved and repriced since the draft began', async () => {

@@ -48,6 +48,22 @@ describe('the report editor', () => {
     expect(screen.getByText('Check Numbing cream. This client’s allergies mention “Lidocaine”.')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['an appointment', (clientId) => openAppointmentDraft(database, { clientId })],
+    ['a walk-in', async (clientId) => ({ clientId })],
+  ])('is not opened twice for the draft of %s', async (_description, createTarget) => {
+    const { clientId } = await insertCompletedVisit(database, { date: '2027-01-10T10:00:00.000Z' });
+    await renderEditor(await createTarget(clientId));
+    fireEvent.changeText(screen.getByLabelText('Notes'), 'Redness');
+
+    await pressControl(/10 January/);
+    await pressControl(/Anna/);
+    await pressControl(/Continue report/);
+
+    await screen.findByDisplayValue('Redness');
+    expect(screen.getAllByText('Save report', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   test('asks before dropping a product without a quantity', async () => {
     await renderNewReport({ procedureIds: [(await insertPeel()).id] });
 

@@ -16,7 +16,7 @@ export type TabParamList = {
 };
 
 /** Each feature declares its own routes in `app/screens/<feature>/routes.tsx`. */
-export type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & CalendarParamList &
+type RootStackParamList = { Tabs: NavigatorScreenParams<TabParamList> | undefined } & CalendarParamList &
   ClientParamList &
   VisitParamList &
   LibraryParamList &

@@ -6,7 +6,7 @@ import { Row } from '../ui/Row';
 import { RecordTile } from './RecordTile';
 import { RowRemark } from './RowRemark';
 
-export function ExistingRecordRow({ row: { record, allergyMention } }: { row: ParsedRow }): ReactNode {
+export function ExistingRecordRow({ row: { record, missingHealthText } }: { row: ParsedRow }): ReactNode {
   const formatters = useFormatters();
   return (
     <>
@@ -15,7 +15,7 @@ export function ExistingRecordRow({ row: { record, allergyMention } }: { row: Pa
         title={record.fields.name}
         subtitle={describeRecord(record, formatters)}
       />
-      {allergyMention !== undefined && <RowRemark text={`Check the client card: ${allergyMention}`} color="danger" />}
+      {missingHealthText !== undefined && <RowRemark text={`Not on her card: ${missingHealthText}`} color="danger" />}
     </>
   );
 }

@@ -14,6 +14,7 @@ import { Text } from '../ui/Text';
 import { VirtualList } from '../ui/VirtualList';
 import { AllergyMentionBanner } from './AllergyMentionBanner';
 import { ExistingRecordRow } from './ExistingRecordRow';
+import { MissingHealthBanner } from './MissingHealthBanner';
 import { NewRecordRow } from './NewRecordRow';
 
 const GROUPS = [
@@ -26,6 +27,7 @@ const GROUPS = [
   },
   { name: 'skippedRows', label: 'Skipped', emptyTitle: 'Nothing skipped', emptyMessage: 'Everything could be read.' },
 ] as const;
+const [NEW_GROUP, EXISTING_GROUP] = GROUPS;
 
 interface ImportPlanListProps {
   plan: ImportPlan;
@@ -36,7 +38,7 @@ interface ImportPlanListProps {
 }
 
 export function ImportPlanList({ plan, rowLabel, choices, onChangeChoices, header }: ImportPlanListProps): ReactNode {
-  const [group, setGroup] = useState(() => GROUPS.find(({ name }) => plan[name].length > 0) ?? GROUPS[0]);
+  const [group, setGroup] = useState(() => GROUPS.find(({ name }) => plan[name].length > 0) ?? NEW_GROUP);
   const rows: (ParsedRow | SkippedRow)[] = plan[group.name];
 
   function renderRow(row: ParsedRow | SkippedRow): ReactNode {
@@ -65,6 +67,10 @@ export function ImportPlanList({ plan, rowLabel, choices, onChangeChoices, heade
             rows={plan.newRows}
             copiedRowNumbers={choices.copiedAllergyRowNumbers}
             onCopy={(copiedAllergyRowNumbers) => onChangeChoices({ ...choices, copiedAllergyRowNumbers })}
+          />
+          <MissingHealthBanner
+            existingRows={plan.existingRows}
+            onShow={group === EXISTING_GROUP ? undefined : () => setGroup(EXISTING_GROUP)}
           />
           <ChipGroup role="radiogroup" aria-label="Show" style={styles.filters}>
             {GROUPS.map((option) => (

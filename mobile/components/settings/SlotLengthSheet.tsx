@@ -34,7 +34,7 @@ export function SlotLengthSheet({ slotMinutes, onSave, onClose }: SlotLengthShee
       hasUnsavedChanges={hasUnsavedChanges}
       footer={<Button label="Save" isLoading={isSaving} onPress={submitForm} />}
     >
-      <Text color="secondaryText">When you tap or drag in the calendar, the start time snaps to this step.</Text>
+      <Text color="secondaryText">When you tap the calendar to book, the start time snaps to this step.</Text>
       <FormControl control={form.control} name="slotMinutes">
         {({ value, onChange }) => (
           <ChipGroup role="radiogroup" aria-label="Common slot lengths">

@@ -6,7 +6,7 @@ import { useTheme } from '../../lib/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface BadgeProps {
+interface BadgeProps {
   label: string;
   color: ColorName;
   icon?: IconName;

@@ -5,7 +5,7 @@ import { createStyleHook } from '../../lib/theme/useTheme';
 import { Card } from './Card';
 import { Text } from './Text';
 
-export interface SummaryItem {
+interface SummaryItem {
   label: string;
   value: string;
 }

@@ -6,7 +6,7 @@ import { createStyleHook } from '../../lib/theme/useTheme';
 
 export const MAX_FONT_SCALE = 1.6;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   /** Fixed-width digits, for money and times. */

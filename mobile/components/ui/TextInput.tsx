@@ -6,7 +6,7 @@ import { createStyleHook, useTheme } from '../../lib/theme/useTheme';
 import { IsInSheetContext } from './sheetContext';
 import { MAX_FONT_SCALE } from './Text';
 
-export type TextInputHandle = NativeTextInput;
+type TextInputHandle = NativeTextInput;
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<TextInputHandle>;

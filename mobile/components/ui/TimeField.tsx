@@ -5,7 +5,7 @@ import { convertToTimeOfDay, parseTimeOfDay } from '../../lib/domain/dates';
 import { Field, type FieldProps } from './Field';
 import { ValueBox } from './ValueBox';
 
-export interface TimeFieldProps extends FieldProps {
+interface TimeFieldProps extends FieldProps {
   /** "HH:mm" */
   value: string;
   onChange(timeOfDay: string): void;

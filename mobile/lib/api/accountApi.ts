@@ -5,6 +5,8 @@ import { createFileUploadAdapter, type FileSender } from './fileUploadAdapter';
 
 /** Android applies a timeout to the whole transfer, so a photo needs more than the default. */
 const PHOTO_TIMEOUT_MS = 120_000;
+/** The server removes every record and photo file before it responds. */
+const DELETION_TIMEOUT_MS = 120_000;
 
 export type PhotoSize = 'full' | 'thumbnail';
 
@@ -53,7 +55,7 @@ export function createAccountApi(options: AuthorizationOptions): AccountApi {
     },
 
     async deleteAccount() {
-      await httpClient.delete('/account');
+      await httpClient.delete('/account', { timeout: DELETION_TIMEOUT_MS });
     },
 
     async isServerAvailable() {

@@ -41,5 +41,9 @@ export function registerLockTriggers(onLockedResume: () => void): () => void {
     lockTime = null;
     if (isLockDue) onLockedResume();
   });
-  return () => subscription.remove();
+  return () => {
+    subscription.remove();
+    // Android destroyed the Activity in the background, and the next subscription will not know `lockTime`.
+    if (lockTime !== null) useAppLock.setState({ isAuthenticated: false });
+  };
 }

@@ -1,4 +1,4 @@
-import { createReadWriteQueue } from '../../utils/createReadWriteQueue';
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { decodeRows } from './decodeRows';
 import type { TableName } from './recordTables';
 
@@ -64,18 +64,15 @@ function createTransactionHandle(
   return handle;
 }
 
-/**
- * A transaction runs alone, because on a shared connection a concurrent query would join it. Other reads overlap, which
- * hides the round trips that the driver needs for each statement.
- */
+/** Serializes all access through one queue: on a shared connection, a concurrent query would join the transaction. */
 export function createDatabase(connection: SqlConnection, context: DatabaseContext): RootDatabase {
   const listeners = new Set<CommitListener>();
   const reader = createTransactionHandle(connection, context, new Set());
-  const { enqueueRead, enqueueWrite } = createReadWriteQueue();
+  const enqueueTask = createTaskQueue();
 
   async function runTransaction<Result>(callback: (database: Database) => Promise<Result>): Promise<Result> {
     const changedTables = new Set<TableName>();
-    const result = await enqueueWrite(async () => {
+    const result = await enqueueTask(async () => {
       await connection.executeScript('BEGIN IMMEDIATE');
       try {
         const callbackResult = await callback(createTransactionHandle(connection, context, changedTables));
@@ -93,8 +90,8 @@ export function createDatabase(connection: SqlConnection, context: DatabaseConte
 
   return {
     ...context,
-    getAll: (sql, parameters) => enqueueRead(() => reader.getAll(sql, parameters)),
-    getFirst: (sql, parameters) => enqueueRead(() => reader.getFirst(sql, parameters)),
+    getAll: (sql, parameters) => enqueueTask(() => reader.getAll(sql, parameters)),
+    getFirst: (sql, parameters) => enqueueTask(() => reader.getFirst(sql, parameters)),
     writeTable: (tableName, sql, parameters) =>
       runTransaction((handle) => handle.writeTable(tableName, sql, parameters)),
     runTransaction,
@@ -102,6 +99,6 @@ export function createDatabase(connection: SqlConnection, context: DatabaseConte
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => enqueueWrite(() => connection.close()),
+    close: () => enqueueTask(() => connection.close()),
   };
 }

@@ -8,9 +8,9 @@ import { RECORD_TABLES } from './recordTables';
 import { getSyncMetadata } from './syncMetadata';
 import { applyRepair, applyUserEdit, buildNewRow } from './timestampRules';
 
-export type NewRecord<Type extends RecordType> = RecordFields<Type> & { id?: string };
+type NewRecord<Type extends RecordType> = RecordFields<Type> & { id?: string };
 
-export type RecordChanges<Type extends RecordType> = Partial<RecordFields<Type>> & { deletedAt?: string | null };
+type RecordChanges<Type extends RecordType> = Partial<RecordFields<Type>> & { deletedAt?: string | null };
 
 export interface RecordEdit<Type extends RecordType> {
   id: string;

@@ -34,8 +34,17 @@ export function describeOverduePeriod(overdueDayCount: number): string {
   return `Due ${formatCount(Math.floor(overdueDayCount / DAYS_PER_UNIT[unit]), unit)} ago`;
 }
 
+const TITLE_PATTERN = /^(dr|prof|mr|mrs|ms|miss|mx)\.?$/i;
+/** One word before the comma, unlike in "Anna Lee, MD". */
+const LEADING_SURNAME_PATTERN = /^[^\s,]+,\s*(?=\S)/;
+
+/** "Anna" for "Anna Lee", "Lee, Anna" and "Dr. Anna Lee". */
 export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0] ?? name;
+  const words = name
+    .trim()
+    .replace(LEADING_SURNAME_PATTERN, '')
+    .split(/[\s,]+/);
+  return words.find((word) => !TITLE_PATTERN.test(word)) ?? name;
 }
 
 export function buildDueBackMessage(clientName: string, { procedureNames }: DueBack): string {

@@ -29,6 +29,15 @@ const SKIN_TYPE_PATTERNS: [SkinType, RegExp][] = [
   ['sensitive', /^(sensitive|empfindlich|sensible|чувствительная)( skin)?$/i],
 ];
 
+/** A cell that says only that there is nothing. "Unknown" and "?" are kept, because they call for a question. */
+const NO_HEALTH_WARNING_PATTERN =
+  /^([-–—]+|no|nil|none( known)?|nkd?a|#?n\/?a|nan|null|no (known )?(allergies|contraindications)|keine|нет)\.?$/i;
+
+/** Any text in a health field shows the client's red warning. */
+function readHealthText(text: string, fieldLabel: string): string {
+  return NO_HEALTH_WARNING_PATTERN.test(text) ? '' : parseText([text], fieldLabel);
+}
+
 function appendValueToNotes(fieldLabel: string, text: string, remarks: Remarks): void {
   if (isMissingValue(text)) return;
   remarks.noteLines.push(`${fieldLabel}: ${text}`);
@@ -75,8 +84,8 @@ export function buildClient(details: ClientDetails, dateOrder: DateOrder | null,
     phone: readPhone(details.phones, remarks),
     birthDate: readBirthDate(details.birthday, dateOrder, today, remarks),
     skinType: readSkinType(skinType, remarks),
-    allergies: parseText([allergies], 'Allergies'),
-    contraindications: parseText([contraindications], 'Contraindications'),
+    allergies: readHealthText(allergies, 'Allergies'),
+    contraindications: readHealthText(contraindications, 'Contraindications'),
     ...readPhotoConsent(photoConsentAt, remarks),
   };
 

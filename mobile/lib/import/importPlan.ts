@@ -11,6 +11,7 @@ const COMPARED_DIGIT_COUNT = 7;
 export interface ImportPlan {
   /** Those with an allergy mention come first, then those with warnings. */
   newRows: ParsedRow[];
+  /** Those with `missingHealthText` come first. */
   existingRows: ParsedRow[];
   skippedRows: SkippedRow[];
   question: FormatQuestion | null;
@@ -46,6 +47,19 @@ function isRedundantRow(row: ParsedRow, earlierRow: ParsedRow): boolean {
     .every(([fieldName, value]) => String(value) === String(earlierFields[fieldName]));
 }
 
+function getHealthText({ recordType, fields }: ImportRecord): string {
+  return recordType === 'client' ? `${fields.allergies}\n${fields.contraindications}` : '';
+}
+
+function findMissingHealthText(
+  { record, allergyMention = '' }: ParsedRow,
+  storedRecord: ImportRecord,
+): string | undefined {
+  const storedText = normalizeText(getHealthText(storedRecord));
+  const lines = `${getHealthText(record)}\n${allergyMention}`.split('\n');
+  return lines.filter((line) => !storedText.includes(normalizeText(line))).join('\n') || undefined;
+}
+
 function getReviewPriority({ allergyMention, warnings }: ParsedRow): number {
   return allergyMention ? 2 : Math.min(warnings.length, 1);
 }
@@ -56,25 +70,26 @@ export async function buildImportPlan(
   storedRecords: ImportRecord[],
 ): Promise<ImportPlan> {
   const plan: ImportPlan = { newRows: [], existingRows: [], skippedRows: [], question };
-  const storedKeys = new Set<string>();
+  const storedRecordsByKey = new Map<string, ImportRecord>();
   const newRowsByKey = new Map<string, ParsedRow>();
 
   function addStoredKeys(record: ImportRecord): void {
     const { nameKey, detailKeys } = buildKeys(record);
-    for (const key of [nameKey, ...detailKeys]) storedKeys.add(key);
+    for (const key of [nameKey, ...detailKeys]) storedRecordsByKey.set(key, record);
   }
 
   function addParsedRow(row: ParsedRow): void {
     const { nameKey, detailKeys } = buildKeys(row.record);
     const identityKey = detailKeys[0] ?? nameKey;
     const earlierRow = newRowsByKey.get(identityKey);
-    if (storedKeys.has(identityKey)) {
-      plan.existingRows.push(row);
+    const storedRecord = storedRecordsByKey.get(identityKey);
+    if (storedRecord) {
+      plan.existingRows.push({ ...row, missingHealthText: findMissingHealthText(row, storedRecord) });
     } else if (earlierRow && isRedundantRow(row, earlierRow)) {
       plan.skippedRows.push({ rowNumber: row.rowNumber, excerpt: row.record.fields.name, reason: 'Listed twice' });
     } else {
       const warnings = [...row.warnings];
-      if (storedKeys.has(nameKey)) warnings.push(`You already have a ${row.record.recordType} with this name`);
+      if (storedRecordsByKey.has(nameKey)) warnings.push(`You already have a ${row.record.recordType} with this name`);
       else if (earlierRow) warnings.push('Listed twice with different details');
       plan.newRows.push({ ...row, warnings });
       for (const key of [nameKey, ...detailKeys]) newRowsByKey.set(key, row);
@@ -91,6 +106,7 @@ export async function buildImportPlan(
   plan.newRows.sort(
     (row, otherRow) => getReviewPriority(otherRow) - getReviewPriority(row) || row.rowNumber - otherRow.rowNumber,
   );
+  plan.existingRows.sort((row, otherRow) => Number(!row.missingHealthText) - Number(!otherRow.missingHealthText));
   plan.skippedRows.sort((row, otherRow) => row.rowNumber - otherRow.rowNumber);
   return plan;
 }

@@ -73,4 +73,6 @@ export interface RecordResult {
 
 export interface ParsedRow extends RecordResult {
   rowNumber: number;
+  /** For a client who exists: the row's allergies and contraindications that her stored record lacks. */
+  missingHealthText?: string;
 }

@@ -42,7 +42,7 @@ function isSameWallClockTime(date: Date, otherDate: Date): boolean {
 
 async function reassignReportDraft(database: Database, appointmentId: string, clientId: string): Promise<void> {
   const draft = await findDraft(database, appointmentId);
-  if (draft?.isNewReport) await storeDraft(database, { ...draft, clientId });
+  if (draft) await storeDraft(database, { ...draft, clientId });
 }
 
 /** `appointment` is the record as it was when the form opened. */
@@ -71,20 +71,21 @@ export function changeAppointmentStatus(database: Database, ids: string[], statu
   });
 }
 
-/** The later, still scheduled appointments of the same series. */
+/** The later, still scheduled appointments of the same series, except those that were given to another client. */
 export async function listFollowingAppointmentIds(
   database: Database,
-  { seriesId, start }: Appointment,
+  { seriesId, clientId, start }: Appointment,
 ): Promise<string[]> {
   const rows = await database.getAll<{ id: string }>(
     `SELECT id
      FROM appointments
      WHERE seriesId = ?
+       AND clientId = ?
        AND start > ?
        AND status = 'scheduled'
        AND deletedAt IS NULL
      ORDER BY start`,
-    [seriesId, start],
+    [seriesId, clientId, start],
   );
   return rows.map((row) => row.id);
 }

@@ -54,22 +54,18 @@ async function listFailedItems(database: Database, recordType: RecordType): Prom
   }));
 }
 
-async function countDrafts(database: Database): Promise<number> {
+export async function getBackupStatus(database: Database): Promise<BackupStatus> {
+  const failedItemGroups = await Promise.all(RECORD_TYPES.map((recordType) => listFailedItems(database, recordType)));
   const drafts = await database.getAll(
     `SELECT 1
      FROM reportDrafts AS draft
      JOIN clients AS client ON client.id = draft.clientId AND client.deletedAt IS NULL`,
   );
-  return drafts.length;
-}
-
-export async function getBackupStatus(database: Database): Promise<BackupStatus> {
-  const [waitingCounts, failedItemGroups, draftCount] = await Promise.all([
-    listWaitingCounts(database),
-    Promise.all(RECORD_TYPES.map((recordType) => listFailedItems(database, recordType))),
-    countDrafts(database),
-  ]);
-  return { waitingCounts, failedItems: failedItemGroups.flat(), draftCount };
+  return {
+    waitingCounts: await listWaitingCounts(database),
+    failedItems: failedItemGroups.flat(),
+    draftCount: drafts.length,
+  };
 }
 
 /** Queues `items` again with unchanged timestamps. */

@@ -38,12 +38,9 @@ function sumPayments(visits: ClientVisit[]): number {
   return sumAmounts(visits.map((visit) => visit.amountPaid));
 }
 
-function listUpcomingAndMissedAppointments(
-  database: Database,
-  clientId: string,
-  today: Date,
-): Promise<(UpcomingAppointment & Pick<Appointment, 'status'>)[]> {
-  return database.getAll(
+export async function getClientHistory(database: Database, clientId: string, today: Date): Promise<ClientHistory> {
+  const visits = await listClientVisits(database, clientId);
+  const appointments = await database.getAll<UpcomingAppointment & Pick<Appointment, 'status'>>(
     `SELECT id, start, procedureIds, status
      FROM appointments
      WHERE clientId = ?
@@ -52,13 +49,6 @@ function listUpcomingAndMissedAppointments(
      ORDER BY start`,
     [clientId, startOfDay(today).toISOString()],
   );
-}
-
-export async function getClientHistory(database: Database, clientId: string, today: Date): Promise<ClientHistory> {
-  const [visits, appointments] = await Promise.all([
-    listClientVisits(database, clientId),
-    listUpcomingAndMissedAppointments(database, clientId, today),
-  ]);
   return {
     visits,
     upcomingAppointments: appointments.filter(({ status }) => status === 'scheduled'),

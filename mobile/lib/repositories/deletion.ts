@@ -5,7 +5,7 @@ import { reconcileVisitRecords } from './reconcileVisitRecords';
 import { collectSubtrees, type RecordIdsByType } from './recordHierarchy';
 
 /** The exact rows that one deletion tombstoned. */
-export type Deletion = RecordIdsByType;
+type Deletion = RecordIdsByType;
 
 interface DeletionOptions {
   /** Keeps the income of the deleted reports in Finance. */

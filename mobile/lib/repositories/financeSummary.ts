@@ -97,20 +97,15 @@ async function getVisitFigures(database: Database, period: Period): Promise<Visi
 /** Reads one snapshot, so that every figure adds up even while sync is writing. */
 export function getFinanceSummary(database: Database, period: Period): Promise<FinanceSummary> {
   return database.runTransaction(async (database) => {
-    const [subtotals, visitFigures, dailyIncome, incomeByProcedure] = await Promise.all([
-      listSubtotals(database, period),
-      getVisitFigures(database, period),
-      listDailyIncome(database, period),
-      getProcedureBreakdown(database, period),
-    ]);
+    const subtotals = await listSubtotals(database, period);
     const incomeSubtotals = subtotals.filter(({ type }) => type === 'income');
     const expenseSubtotals = subtotals.filter(({ type }) => type === 'expense');
     return {
       period,
       ...computeTotals(subtotals),
-      ...visitFigures,
-      dailyIncome,
-      incomeByProcedure,
+      ...(await getVisitFigures(database, period)),
+      dailyIncome: await listDailyIncome(database, period),
+      incomeByProcedure: await getProcedureBreakdown(database, period),
       incomeByMethod: buildBreakdown(
         incomeSubtotals.map(({ method, amount }) => ({ label: PAYMENT_METHOD_LABELS[method], amount })),
       ),
@@ -124,9 +119,8 @@ export async function getProfitChange(database: Database, period: Period, today:
   const comparison = getPeriodComparison(period, today);
   if (!comparison) return null;
 
-  const getProfit = async (period: Period): Promise<number> =>
-    computeTotals(await listSubtotals(database, period)).profit;
-  const [profit, previousProfit] = await Promise.all([getProfit(comparison.current), getProfit(comparison.previous)]);
-  const percentage = computePercentageChange(profit, previousProfit);
+  const currentTotals = computeTotals(await listSubtotals(database, comparison.current));
+  const previousTotals = computeTotals(await listSubtotals(database, comparison.previous));
+  const percentage = computePercentageChange(currentTotals.profit, previousTotals.profit);
   return percentage === null ? null : { percentage, previousPeriod: comparison.previous };
 }

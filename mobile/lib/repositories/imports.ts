@@ -14,7 +14,7 @@ export interface CompletedImport {
   ids: string[];
 }
 
-export interface UndoResult {
+interface UndoResult {
   removedCount: number;
   keptCount: number;
 }

@@ -72,17 +72,14 @@ async function rebaseDraft(database: Database, draft: ReportDraft, initialValues
   return rebasedDraft;
 }
 
-/**
- * The appointment may have been moved, edited or given to another client since the draft began. No product of the draft
- * is added again.
- */
-async function rebaseOnAppointment(database: Database, draft: ReportDraft): Promise<ReportDraft> {
-  const { clientId, values } = await buildNewDraft(database, draft.clientId, draft.reportId);
+/** The appointment may have been moved or edited since the draft began. No product of the draft is added again. */
+async function getCurrentPrefill(database: Database, draft: ReportDraft): Promise<ReportValues> {
+  const { values } = await buildNewDraft(database, draft.clientId, draft.reportId);
   const usages = values.usages.flatMap((usage) => {
     const hasSameProduct = ({ productId }: DraftUsage): boolean => productId === usage.productId;
     return draft.initialValues.usages.find(hasSameProduct) ?? (draft.values.usages.some(hasSameProduct) ? [] : usage);
   });
-  return rebaseDraft(database, { ...draft, clientId }, { ...values, usages });
+  return { ...values, usages };
 }
 
 async function getWalkInReportId(database: Database, clientId: string): Promise<string> {
@@ -99,7 +96,12 @@ export function openReportDraft(database: Database, target: ReportTarget): Promi
     const visit = await findVisit(database, reportId);
     if (!draft) return visit ? buildEditDraft(visit) : buildNewDraft(database, target.clientId, reportId);
     if (visit) return rebaseDraft(database, { ...draft, isNewReport: false }, extractReportValues(visit));
-    const isPrefilled = draft.isNewReport && draft.appointmentId !== null;
-    return isPrefilled ? rebaseOnAppointment(database, draft) : draft;
+
+    const appointment = await findRecord(database, 'appointment', reportId);
+    if (!appointment) return draft;
+    // Sync may have given the appointment to another client.
+    const reassignedDraft = { ...draft, clientId: appointment.clientId };
+    const initialValues = draft.isNewReport ? await getCurrentPrefill(database, reassignedDraft) : draft.initialValues;
+    return rebaseDraft(database, reassignedDraft, initialValues);
   });
 }

@@ -10,7 +10,7 @@ interface PaymentGroup {
 }
 
 /** The key null holds the income that has no procedure. */
-export type CentsByProcedureId = Map<string | null, number>;
+type CentsByProcedureId = Map<string | null, number>;
 
 function sumProcedureShares(groups: PaymentGroup[]): CentsByProcedureId {
   const totals: CentsByProcedureId = new Map();

@@ -56,11 +56,7 @@ function listTimeOff(database: Database, { start, end }: TimeInterval): Promise<
 }
 
 export async function getSchedule(database: Database, interval: TimeInterval): Promise<Schedule> {
-  const [appointments, timeOff] = await Promise.all([
-    listAppointments(database, interval),
-    listTimeOff(database, interval),
-  ]);
-  return { appointments, timeOff };
+  return { appointments: await listAppointments(database, interval), timeOff: await listTimeOff(database, interval) };
 }
 
 export interface Occurrence {

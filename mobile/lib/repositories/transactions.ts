@@ -44,6 +44,7 @@ export async function listCategorySuggestions(database: Database, type: Transact
     `SELECT category
      FROM transactions
      WHERE type = ? AND reportId IS NULL AND deletedAt IS NULL AND category != ''
+       AND id NOT IN (SELECT id FROM visitReports)
      GROUP BY category
      ORDER BY count(*) DESC, max(date) DESC`,
     [type],

@@ -38,10 +38,8 @@ function listReportUsages(database: Database, reportId: string): Promise<Product
 export async function findVisit(database: Database, reportId: string): Promise<Visit | null> {
   const report = await findRecord(database, 'visitReport', reportId);
   if (!report || report.deletedAt !== null) return null;
-  const [usages, photos] = await Promise.all([
-    listReportUsages(database, reportId),
-    listReportPhotos(database, reportId),
-  ]);
+  const usages = await listReportUsages(database, reportId);
+  const photos = await listReportPhotos(database, reportId);
   return { report, usages, photos };
 }
 

@@ -89,7 +89,6 @@ CREATE TABLE visitReports (
 );
 CREATE INDEX visitReportsByClient ON visitReports (clientId, deletedAt, date, procedureIds);
 CREATE INDEX visitReportsByAppointment ON visitReports (appointmentId, deletedAt);
-CREATE INDEX visitReportsById ON visitReports (id, deletedAt, date, clientId);
 CREATE INDEX visitReportsByDate ON visitReports (date);
 CREATE INDEX visitReportsBySyncState ON visitReports (syncState);
 
@@ -103,7 +102,7 @@ CREATE TABLE productUsages (
   unitCost REAL
 );
 CREATE INDEX productUsagesByReport ON productUsages (reportId);
-CREATE INDEX productUsagesByProduct ON productUsages (productId, deletedAt, reportId, batch);
+CREATE INDEX productUsagesByProduct ON productUsages (productId, batch);
 CREATE INDEX productUsagesBySyncState ON productUsages (syncState);
 
 CREATE TABLE photos (
