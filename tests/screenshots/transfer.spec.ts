@@ -34,6 +34,16 @@ test('importing clients', async ({ page, account, openApp, captureState }) => {
   await captureState('import-invalid-file');
 });
 
+test('an existing client with new health details', async ({ page, account, openApp, captureState }) => {
+  await account.pushRecords([buildApiRecord('client')]);
+  await openApp();
+  await openImport(page);
+  await chooseImportFile(page, 'Name,Allergies,Contraindications\nAnna Petrova,Lidocaine,Warfarin\nZoë Hart,None,');
+  await captureState('import-review-health');
+  await getButton(page, 'Show').tap();
+  await captureState('import-review-health-existing');
+});
+
 test('matching columns and answering a question', async ({ page, openApp, captureState }) => {
   await openApp();
   await openTab(page, 'Library');

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { render, screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { App } from '../../app/App';
 import { startApp } from '../../app/startApp';
 import { isExternalActivityRunning, runExternalActivity } from '../../lib/adapters/externalActivity';
@@ -16,7 +17,7 @@ async function remountApp() {
 
 beforeEach(async () => {
   runtime = startApp('https://api.example.com', { ...createTestAdapters(), deviceStorage: AsyncStorage });
-  render(<App {...runtime} />);
+  render(<App {...runtime} />, { wrapper: View });
   await screen.findByRole('button', { name: 'Send code' });
 });
 
