@@ -89,7 +89,7 @@ test('empty calendar', async ({ page, openApp, captureState }) => {
   await captureState('calendar-empty');
 
   await page.context().setOffline(true);
-  await page.getByText('Offline.').waitFor();
+  await page.getByRole('status').getByText('Offline.').waitFor();
   await captureState('calendar-offline');
 
   await getSlot(page, '12:00').tap();

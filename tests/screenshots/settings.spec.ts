@@ -22,7 +22,7 @@ test('settings and its sheets', async ({ page, openApp, captureState }) => {
   }
 
   await getButton(page, /^Currency/).tap();
-  await page.getByRole('radio', { name: 'AUD' }).tap();
+  await page.getByRole('radio', { name: 'Australian Dollar' }).tap();
   await captureState('settings-currency-dialog');
 });
 
