@@ -97,7 +97,7 @@ test.describe('a deleted procedure', () => {
     await openTab(page, 'Clients');
     await getButton(page, /^Ida Berg/).tap();
 
-    await expect(page.getByText('(deleted) Glycolic peel')).toBeVisible();
+    await expect(getButton(page, /\(deleted\) Glycolic peel/)).toBeVisible();
   });
 
   test('returns to the list on undo', async ({ page }) => {

@@ -41,7 +41,7 @@ test('a restart without the server opens the calendar', async ({ page, openApp }
   await page.reload();
 
   await expect(page.getByRole('tab', { name: 'Calendar' })).toBeVisible();
-  await expect(page.getByText('Changes are saved on this phone.')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Changes are saved on this phone.')).toBeVisible();
 });
 
 test('a pasted code may contain spaces', async ({ page }) => {

@@ -1,22 +1,29 @@
 import type { Page } from '@playwright/test';
 import { buildApiRecord } from '../support/apiRecords';
 import { getButton, openTab, signIn } from '../support/appActions';
+import { chooseImportFile, openImport } from '../support/transferActions';
 import { test } from './fixtures';
 
-/** Makes the SQLite worker's queries fail or stay pending until `restoreQueries`. Those of the sync engine still run. */
-function interceptQueries(page: Page, outcome: 'error' | 'pending') {
-  return page.evaluate((outcome) => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
-      const sql = message.type === 'prepare' ? message.data.source : '';
-      if (!/FROM (appointments|transactions)\b/.test(sql) || sql.includes('syncState')) {
-        postMessage.call(this, message);
-      } else if (outcome === 'error') {
-        this.dispatchEvent(new MessageEvent('message', { data: { id: message.id, error: 'disk I/O error' } }));
-      }
-    };
-    addEventListener('restoreQueries', () => (Worker.prototype.postMessage = postMessage));
-  }, outcome);
+/** Excludes the sync engine's queries, which name `syncState`. */
+const SCREEN_QUERY_PATTERN = /^(?!.*syncState).*FROM (appointments|transactions)\b/s;
+
+/** Makes the SQLite worker's matching statements fail or stay pending until `restoreQueries`. */
+function interceptQueries(page: Page, outcome: 'error' | 'pending', sqlPattern = SCREEN_QUERY_PATTERN) {
+  return page.evaluate(
+    ({ outcome, sqlPattern }) => {
+      const { postMessage } = Worker.prototype;
+      Worker.prototype.postMessage = function (message) {
+        const sql = message.type === 'prepare' ? message.data.source : '';
+        if (!sqlPattern.test(sql)) {
+          postMessage.call(this, message);
+        } else if (outcome === 'error') {
+          this.dispatchEvent(new MessageEvent('message', { data: { id: message.id, error: 'disk I/O error' } }));
+        }
+      };
+      addEventListener('restoreQueries', () => (Worker.prototype.postMessage = postMessage));
+    },
+    { outcome, sqlPattern },
+  );
 }
 
 function restoreQueries(page: Page) {
@@ -31,6 +38,16 @@ test('loading', async ({ page, openApp, captureState }) => {
   await getButton(page, /^Previous/).tap();
   await page.getByRole('progressbar', { name: 'Loading' }).last().waitFor();
   await captureState('finance-loading');
+});
+
+test('an import in progress', async ({ page, openApp, captureState }) => {
+  await openApp();
+  await openImport(page);
+  await chooseImportFile(page, 'Name\nIngrid Moen');
+  await interceptQueries(page, 'pending', /INSERT INTO clients/);
+
+  await getButton(page, 'Import 1 client').tap();
+  await captureState('import-progress');
 });
 
 test('error with retry', async ({ page, account, openApp, captureState }) => {

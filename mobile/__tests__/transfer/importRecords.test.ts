@@ -36,7 +36,7 @@ describe('duplicates', () => {
   });
 
   test.each([
-    ['Lidocaine,Warfarin,', 'Lidocaine\nWarfarin'],
+    ['Lidocaine,Warfarin,', 'Lidocaine; Warfarin'],
     [',,Allergic to nickel', 'Allergic to nickel'],
     ['LATEX,,', undefined],
   ])('with latex stored, the health cells "%s" are missing %j', async (cells, expectedText) => {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
 import type { FinanceOverview } from '../../hooks/useFinance';
+import { formatInteger } from '../../lib/domain/labels';
 import { SummaryStrip } from '../ui/SummaryStrip';
 import { BreakdownSection } from './BreakdownSection';
 import { ProfitCard } from './ProfitCard';
@@ -9,7 +10,7 @@ export function OverviewSections({ overview }: { overview: FinanceOverview }): R
   const { formatMoney } = useFormatters();
   const { summary } = overview;
   const visitFigures = [
-    { label: 'Paid visits', value: String(summary.paidVisitCount) },
+    { label: 'Paid visits', value: formatInteger(summary.paidVisitCount) },
     { label: 'Average visit', value: formatMoney(summary.averageVisitIncome) },
   ];
   return (

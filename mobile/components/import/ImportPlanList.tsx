@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { joinDetails } from '../../lib/domain/labels';
+import { formatInteger, joinDetails } from '../../lib/domain/labels';
 import type { ImportPlan, RowChoices } from '../../lib/import/importPlan';
 import type { ParsedRow, SkippedRow } from '../../lib/import/importTypes';
 import { spacing } from '../../lib/theme/tokens';
@@ -77,7 +77,7 @@ export function ImportPlanList({ plan, rowLabel, choices, onChangeChoices, heade
               <Chip
                 key={option.name}
                 role="radio"
-                label={joinDetails(option.label, plan[option.name].length.toLocaleString())}
+                label={joinDetails(option.label, formatInteger(plan[option.name].length))}
                 isSelected={option === group}
                 onPress={() => setGroup(option)}
               />

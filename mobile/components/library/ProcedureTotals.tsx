@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormatters } from '../../contexts/SettingsContext';
 import { useProcedureTotals } from '../../hooks/useCatalog';
 import { ErrorState } from '../ui/ErrorState';
+import { formatInteger } from '../../lib/domain/labels';
 import { SummaryStrip } from '../ui/SummaryStrip';
 
 /** Keeps the height of the strip while the totals load, so that the form below does not move. */
@@ -14,7 +15,7 @@ export function ProcedureTotals({ procedureId }: { procedureId: string }): React
   return (
     <SummaryStrip
       items={[
-        { label: 'Visits', value: totals ? String(totals.visitCount) : PENDING_VALUE },
+        { label: 'Visits', value: totals ? formatInteger(totals.visitCount) : PENDING_VALUE },
         { label: 'Income', value: totals ? formatMoney(totals.income) : PENDING_VALUE },
       ]}
     />

@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { FormControl } from '../ui/FormControl';
 import { FormTextField } from '../ui/FormTextField';
 import { Sheet } from '../ui/Sheet';
+import { SheetScrollView } from '../ui/SheetScrollView';
 import { TextButton } from '../ui/TextButton';
 import { TimeOffPeriodFields } from './TimeOffPeriodFields';
 
@@ -46,14 +47,17 @@ export function TimeOffEditorSheet({ timeOff, initialInterval, onSaved, onClose 
     <Sheet
       controller={sheet}
       title={timeOff ? 'Edit time off' : 'New time off'}
+      size="full"
       hasUnsavedChanges={hasUnsavedChanges}
       footer={<Button label="Save time off" isLoading={isSaving} onPress={submitForm} />}
     >
-      <FormControl control={form.control} name="period">
-        {(field) => <TimeOffPeriodFields {...field} />}
-      </FormControl>
-      <FormTextField control={form.control} name="note" label="Reason" placeholder="Holiday, training, dentist…" />
-      {timeOff && <TextButton label="Delete time off" color="danger" onPress={() => deleteTimeOff(timeOff.id)} />}
+      <SheetScrollView>
+        <FormControl control={form.control} name="period">
+          {(field) => <TimeOffPeriodFields {...field} />}
+        </FormControl>
+        <FormTextField control={form.control} name="note" label="Reason" placeholder="Holiday, training, dentist…" />
+        {timeOff && <TextButton label="Delete time off" color="danger" onPress={() => deleteTimeOff(timeOff.id)} />}
+      </SheetScrollView>
     </Sheet>
   );
 }

@@ -33,9 +33,14 @@ export function formatUnit(unit: ProductUnit, quantity: number): string {
 
 const countFormat = new Intl.NumberFormat();
 
+/** "2,856" */
+export function formatInteger(value: number): string {
+  return countFormat.format(value);
+}
+
 /** Formats "1 visit" or "2,000 visits". */
 export function formatCount(count: number, singularNoun: string, pluralNoun = `${singularNoun}s`): string {
-  return `${countFormat.format(count)} ${count === 1 ? singularNoun : pluralNoun}`;
+  return `${formatInteger(count)} ${count === 1 ? singularNoun : pluralNoun}`;
 }
 
 export function capitalizeText(text: string): string {

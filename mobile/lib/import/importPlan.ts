@@ -57,7 +57,7 @@ function findMissingHealthText(
 ): string | undefined {
   const storedText = normalizeText(getHealthText(storedRecord));
   const lines = `${getHealthText(record)}\n${allergyMention}`.split('\n');
-  return lines.filter((line) => !storedText.includes(normalizeText(line))).join('\n') || undefined;
+  return lines.filter((line) => !storedText.includes(normalizeText(line))).join('; ') || undefined;
 }
 
 function getReviewPriority({ allergyMention, warnings }: ParsedRow): number {

@@ -15,6 +15,7 @@ import { SummaryStrip } from '../../../components/ui/SummaryStrip';
 import { useBatchClients } from '../../../hooks/useProductBatches';
 import { useRecord } from '../../../hooks/useRecords';
 import { describeProduct, formatBatchName, formatItemName } from '../../../lib/domain/catalog';
+import { formatInteger } from '../../../lib/domain/labels';
 import { spacing } from '../../../lib/theme/tokens';
 import type { ScreenProps } from '../../navigation/stack';
 
@@ -41,8 +42,8 @@ export function BatchClientsScreen({ route, navigation }: ScreenProps<'BatchClie
               />
               <SummaryStrip
                 items={[
-                  { label: 'Clients', value: String(clients.length) },
-                  { label: 'Times used', value: String(clients.flatMap((client) => client.usages).length) },
+                  { label: 'Clients', value: formatInteger(clients.length) },
+                  { label: 'Times used', value: formatInteger(clients.flatMap((client) => client.usages).length) },
                 ]}
               />
               <SectionHeader title="Who received it" />
