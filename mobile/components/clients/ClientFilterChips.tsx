@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { joinDetails } from '../../lib/domain/labels';
+import { formatInteger, joinDetails } from '../../lib/domain/labels';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 
@@ -17,7 +17,7 @@ export function ClientFilterChips({ value, dueBackCount, birthdayCount, onChange
     return (
       <Chip
         role="radio"
-        label={joinDetails(label, count > 0 && String(count))}
+        label={joinDetails(label, count > 0 && formatInteger(count))}
         isSelected={value === filter}
         onPress={() => onChange(filter)}
       />

@@ -24,8 +24,6 @@ import { ClientRow } from './ClientRow';
 import { DueBackRow } from './DueBackRow';
 
 const EMPTY_DUE_BACK: DueBackByClientId = {};
-/** About two rows. A keystroke renders every mounted row again, so few are kept outside the viewport. */
-const DRAW_DISTANCE = 130;
 
 interface ClientListProps {
   /** Sorted by name. */
@@ -90,7 +88,6 @@ export function ClientList({ clients, sortOrder, filter, onChangeFilter, actions
         ref={listRef}
         items={matchingClients}
         renderRow={renderRow}
-        drawDistance={DRAW_DISTANCE}
         ListEmptyComponent={renderEmptyState()}
         {...pullToRefresh}
       />

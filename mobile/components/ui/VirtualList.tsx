@@ -12,6 +12,8 @@ export interface VirtualListProps<Item> extends FlashListProps<Item> {
 const SCROLL_ANCHORING = { disabled: true };
 /** The default of 2 needs a render and a layout for every two rows of the first screen. */
 const INITIAL_DRAW = { initialDrawBatchSize: 10 };
+/** About two rows. The rows outside the viewport render before the first paint, and again on each search keystroke. */
+const DRAW_DISTANCE = 130;
 
 /** A screen's virtualized list, with the gutter, themed pull-to-refresh and clearance for the floating button. */
 export function VirtualList<Item>({ refreshing, onRefresh, ...props }: VirtualListProps<Item>): ReactNode {
@@ -31,6 +33,7 @@ export function VirtualList<Item>({ refreshing, onRefresh, ...props }: VirtualLi
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      drawDistance={DRAW_DISTANCE}
       overrideProps={INITIAL_DRAW}
       contentContainerStyle={styles.content}
       refreshControl={refreshControl}

@@ -1,4 +1,4 @@
-import { formatCount } from '../domain/labels';
+import { formatCount, formatInteger } from '../domain/labels';
 
 const ABORT_MESSAGE = 'The export was aborted';
 
@@ -36,5 +36,5 @@ export function runUntilAborted<Result>(runAction: () => Promise<Result>, signal
 }
 
 export function formatPhotoProgress(photoIndex: number, photoCount: number): string {
-  return `Adding ${(photoIndex + 1).toLocaleString()} of ${formatCount(photoCount, 'photo')}`;
+  return `Adding ${formatInteger(photoIndex + 1)} of ${formatCount(photoCount, 'photo')}`;
 }

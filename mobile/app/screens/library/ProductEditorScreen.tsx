@@ -9,7 +9,9 @@ import { FieldRow } from '../../../components/ui/FieldRow';
 import { FormControl } from '../../../components/ui/FormControl';
 import { FormTextField } from '../../../components/ui/FormTextField';
 import { useFormatters } from '../../../contexts/SettingsContext';
+import { useProductBatches } from '../../../hooks/useProductBatches';
 import { useRecordEditor } from '../../../hooks/useRecordEditor';
+import { useRecord } from '../../../hooks/useRecords';
 import { buildProductInput, EMPTY_PRODUCT_INPUT, productFormSchema } from '../../../lib/forms/productForm';
 import type { Product } from '../../../types/records';
 import type { ScreenProps } from '../../navigation/stack';
@@ -67,8 +69,12 @@ function ProductEditor({ product }: { product: Product | null }): ReactNode {
 }
 
 export function ProductEditorScreen({ route }: ScreenProps<'ProductEditor'>): ReactNode {
+  const { productId } = route.params;
+  // In this order, so that the slow batch query runs while the form mounts.
+  useRecord('product', productId);
+  useProductBatches(productId ?? '');
   return (
-    <InitialRecordLoader recordType="product" id={route.params.productId}>
+    <InitialRecordLoader recordType="product" id={productId}>
       {(product) => <ProductEditor product={product} />}
     </InitialRecordLoader>
   );
