@@ -39,8 +39,9 @@ describe('duplicates', () => {
     ['Lidocaine,Warfarin,', 'Lidocaine; Warfarin'],
     [',,Allergic to nickel', 'Allergic to nickel'],
     ['LATEX,,', undefined],
-  ])('with latex stored, the health cells "%s" are missing %j', async (cells, expectedText) => {
-    await insertRecord(database, 'client', { name: 'Zoë', allergies: 'Latex, iodine' });
+    ['Nut,,', 'Nut'],
+  ])('with latex and coconut stored, the health cells "%s" are missing %j', async (cells, expectedText) => {
+    await insertRecord(database, 'client', { name: 'Zoë', allergies: 'Latex, coconut' });
 
     const plan = await planFile('client', `Name,Allergies,Contraindications,Notes\nZoë,${cells}`, {}, database);
 

@@ -51,13 +51,18 @@ function getHealthText({ recordType, fields }: ImportRecord): string {
   return recordType === 'client' ? `${fields.allergies}\n${fields.contraindications}` : '';
 }
 
+/** Surrounds each word with spaces, so that "nut" is not found in "coconut". */
+function delimitWords(text: string): string {
+  return ` ${normalizeText(text)} `.replace(/[\s,;.]+/g, ' ');
+}
+
 function findMissingHealthText(
   { record, allergyMention = '' }: ParsedRow,
   storedRecord: ImportRecord,
 ): string | undefined {
-  const storedText = normalizeText(getHealthText(storedRecord));
+  const storedWords = delimitWords(getHealthText(storedRecord));
   const lines = `${getHealthText(record)}\n${allergyMention}`.split('\n');
-  return lines.filter((line) => !storedText.includes(normalizeText(line))).join('; ') || undefined;
+  return lines.filter((line) => line !== '' && !storedWords.includes(delimitWords(line))).join('; ') || undefined;
 }
 
 function getReviewPriority({ allergyMention, warnings }: ParsedRow): number {
