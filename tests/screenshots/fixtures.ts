@@ -20,6 +20,15 @@ const IGNORED_CONSOLE_PREFIXES = [
   'could not find scrollable ref!',
 ];
 
+/** A browser can scroll a sheet's clipping container to reveal a focused control, which a phone never does. */
+function resetSheetContainerScroll() {
+  for (const dialog of document.querySelectorAll('[role=dialog]')) {
+    for (let element = dialog.parentElement; element; element = element.parentElement) {
+      if (getComputedStyle(element).overflowY === 'hidden') element.scrollTop = 0;
+    }
+  }
+}
+
 interface Fixtures {
   /** Saves the page as screenshots/<width>-<theme>/<name>.png, and fails on a serious accessibility violation. */
   captureState(name: string): Promise<void>;
@@ -53,6 +62,7 @@ export const test = e2eTest.extend<Fixtures>({
         for (const themeName of THEME_NAMES) {
           await page.emulateMedia({ colorScheme: themeName });
           await page.waitForTimeout(SETTLE_DELAY_MS);
+          await page.evaluate(resetSheetContainerScroll);
           const directoryName = `${device.viewport.width}-${themeName}`;
           await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', directoryName, `${name}.png`) });
           if (device === DEVICES.at(-1))
