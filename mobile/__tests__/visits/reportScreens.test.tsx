@@ -52,7 +52,7 @@ describe('the report editor', () => {
     ['an appointment', (clientId) => openAppointmentDraft(database, { clientId })],
     ['a walk-in', async (clientId) => ({ clientId })],
   ])('is not opened twice for the draft of %s', async (_description, createTarget) => {
-    const { clientId } = await insertCompletedVisit(database, { date: '2027-01-10T10:00:00.000Z' });
+    const { clientId } = await insertCompletedVisit(database, { date: new Date(2027, 0, 10, 10).toISOString() });
     await renderEditor(await createTarget(clientId));
     fireEvent.changeText(screen.getByLabelText('Notes'), 'Redness');
 
