@@ -9,7 +9,7 @@ const PRELOAD_INTERVAL_MS = 1000;
 
 /**
  * Mounts the slowest tabs in the background, one at a time. It pauses while another screen or a sheet covers the tab
- * that renders it, so that it never delays a form.
+ * that renders it, so that it does not delay an open form.
  */
 export function TabPreloader(): ReactNode {
   const navigation = useNavigation<BottomTabNavigationProp<TabParamList>>();

@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../navigation/stack';
 export function VisitReportEditorScreen({ navigation, route }: ScreenProps<'VisitReportEditor'>): ReactNode {
   const draftQuery = useOpenedDraft(route.params);
   const draft = draftQuery.data;
-  // They differ when sync has given the draft's appointment to another client.
+  // The route's clientId is stale when sync has given the draft's appointment to another client.
   const { clientId } = draft ?? route.params;
   const clientQuery = useRecord('client', clientId);
   const photosQuery = useClientPhotos(clientId);
